@@ -1,0 +1,14 @@
+import type { Rotation, Size } from '../types';
+
+export function rotateClockwise(rotation: Rotation): Rotation {
+  return ((rotation + 90) % 360) as Rotation;
+}
+
+export function getRotatedSize(
+  { width, height }: Size,
+  rotation: Rotation,
+): Size {
+  return rotation % 180 === 0
+    ? { width, height }
+    : { width: height, height: width };
+}

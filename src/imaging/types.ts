@@ -1,0 +1,20 @@
+export type ImageFormat = 'jpeg' | 'png' | 'webp';
+
+export type ImageExtension = 'jpg' | 'jpeg' | 'png' | 'webp';
+
+/** Clockwise degrees. */
+export type Rotation = 0 | 90 | 180 | 270;
+
+export type ExifOrientation = 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8;
+
+export type ScanFilter = 'original' | 'grayscale' | 'contrast';
+
+export type Point = [x: number, y: number];
+
+/** Four corners, clockwise from the top left. */
+export type Quad = [Point, Point, Point, Point];
+
+export interface Size {
+  width: number;
+  height: number;
+}
