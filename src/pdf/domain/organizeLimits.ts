@@ -1,0 +1,7 @@
+import { BYTES_PER_MEGABYTE } from '@/lib/format';
+
+/** The total size of the source PDFs, which all stay in memory. */
+export const MAX_ORGANIZE_BYTES = 100 * BYTES_PER_MEGABYTE;
+
+/** The total page count of the source PDFs. */
+export const MAX_ORGANIZE_PAGES = 2000;
