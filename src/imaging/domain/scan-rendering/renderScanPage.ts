@@ -1,0 +1,110 @@
+import type { SkImage, SkShader } from '@shopify/react-native-skia';
+
+import { yieldToEventLoop } from '@/lib/yieldToEventLoop';
+import type { ImageFile, Services } from '@/services/types';
+
+import type { Quad, Rotation, ScanFilter, Size } from '../../types';
+import { writeTemporaryImage } from '../skiaImages';
+import { computePageSize } from './computePageSize';
+import { createWarpShader } from './createWarpShader';
+import { estimatePaper, PAPER_SAMPLE_PIXEL_COUNT } from './estimatePaper';
+import { loadOpaqueImage } from './loadOpaqueImage';
+import { renderShader } from './renderShader';
+import { createResizeShader } from './shaders';
+import { getImageSize, scaleSizeToArea } from './sizes';
+import { runInSkiaScope, type SkiaScope } from './skiaScope';
+import {
+  createGrayscaleShader,
+  createShadowRemovalShader,
+  type ToneCurve,
+} from './toneShaders';
+
+export interface ScanPageSource {
+  /** An upright image without an EXIF orientation. */
+  imageUri: string;
+  /** A convex quad in fractions of the image, from 0 to 1. */
+  corners: Quad;
+  filter: ScanFilter;
+  /** Applied after the perspective correction. */
+  rotation: Rotation;
+}
+
+export interface ScanPageOutput {
+  maxSide: number;
+  /** JPEG quality, 1 to 100. */
+  quality: number;
+}
+
+type PageShaderFactory = (
+  scope: SkiaScope,
+  photo: SkImage,
+  corners: Quad,
+  size: Size,
+) => Promise<SkShader>;
+
+const HIGH_CONTRAST_CURVE: ToneCurve = {
+  blackPoint: 0.2,
+  whitePoint: 0.92,
+  curvature: 1,
+};
+
+const createGrayscalePageShader: PageShaderFactory = async (
+  scope,
+  photo,
+  corners,
+  size,
+) =>
+  createGrayscaleShader(
+    scope,
+    await createWarpShader(scope, photo, corners, size),
+  );
+
+const createContrastPageShader: PageShaderFactory = async (
+  scope,
+  photo,
+  corners,
+  size,
+) => {
+  const sampleSize = scaleSizeToArea(size, PAPER_SAMPLE_PIXEL_COUNT);
+  const sample = await renderShader(
+    scope,
+    await createGrayscalePageShader(scope, photo, corners, sampleSize),
+    sampleSize,
+  );
+  return createShadowRemovalShader(
+    scope,
+    await createWarpShader(scope, photo, corners, size),
+    createResizeShader(scope, await estimatePaper(scope, sample), size),
+    HIGH_CONTRAST_CURVE,
+  );
+};
+
+const PAGE_SHADER_FACTORIES: Record<ScanFilter, PageShaderFactory> = {
+  original: createWarpShader,
+  grayscale: createGrayscalePageShader,
+  contrast: createContrastPageShader,
+};
+
+/** Reorders `corners` so that the warp itself rotates the page. */
+function rotateCornerOrder(corners: Quad, rotation: Rotation): Quad {
+  const firstIndex = 4 - rotation / 90;
+  return corners.map((_, index) => corners[(firstIndex + index) % 4]) as Quad;
+}
+
+/** Warps, rotates and filters a photo in one pass, into a temporary JPEG. */
+export function renderScanPage(
+  services: Pick<Services, 'skia' | 'sourceReader' | 'appFiles'>,
+  page: ScanPageSource,
+  { maxSide, quality }: ScanPageOutput,
+): Promise<ImageFile> {
+  return runInSkiaScope(services.skia, async (scope) => {
+    const photo = scope.track(await loadOpaqueImage(services, page.imageUri));
+    await yieldToEventLoop();
+    const corners = rotateCornerOrder(page.corners, page.rotation);
+    const size = computePageSize(corners, getImageSize(photo), maxSide);
+    const createPageShader = PAGE_SHADER_FACTORIES[page.filter];
+    const shader = await createPageShader(scope, photo, corners, size);
+    const image = await renderShader(scope, shader, size);
+    return writeTemporaryImage(services, image, { format: 'jpeg', quality });
+  });
+}
