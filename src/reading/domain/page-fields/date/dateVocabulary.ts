@@ -1,0 +1,69 @@
+import { createPhraseMatcher } from '../text/createPhraseMatcher';
+
+// English, German, French and Spanish, without diacritics.
+const MONTH_NAMES = [
+  'January jan januar janner janvier janv enero ene',
+  'February feb februar febr fevrier fevr fev febrero',
+  'March mar marz maerz mrz mars marzo',
+  'April apr avril avr abril abr',
+  'May mai mayo',
+  'June jun juni juin junio',
+  'July jul juli juillet juil juill julio',
+  'August aug aout aou agosto ago',
+  'September sep sept septembre septiembre setiembre',
+  'October oct oktober okt octobre octubre',
+  'November nov novembre noviembre',
+  'December dec dezember dez decembre diciembre dic',
+];
+
+/** OCR confuses i with l, so both map to one key. */
+function getMonthKey(name: string): string {
+  return name.toLowerCase().replace(/l/g, 'i');
+}
+
+const MONTH_BY_KEY = new Map(
+  MONTH_NAMES.flatMap((names, index) =>
+    names.split(' ').map((name) => [getMonthKey(name), index + 1] as const),
+  ),
+);
+
+/** Returns 1 to 12, or undefined when `foldedName` is not a month. */
+export function getMonthNumber(foldedName: string): number | undefined {
+  return MONTH_BY_KEY.get(getMonthKey(foldedName));
+}
+
+/** `month` is 1 to 12. */
+export function getEnglishMonthName(month: number): string {
+  return MONTH_NAMES[month - 1].split(' ')[0];
+}
+
+export const matchDateLabels = createPhraseMatcher({
+  issue: `invoice date, inv date, date of invoice, issue date, date of issue,
+    issued, receipt date, bill date, billing date, statement date, tax point,
+    sale date, sales date, transaction date, purchase date, document date,
+    date paid,
+    rechnungsdatum, belegdatum, ausstellungsdatum, ausgestellt, kaufdatum,
+    date de facture, date de la facture, date facture, date de facturation,
+    date d'émission, émise le, émis le, fait à, fait le,
+    fecha de factura, fecha de la factura, fecha factura, emisión, expedición`,
+  generic: 'date, datum, fecha',
+  document: `invoice, receipt, bill, rechnung, rechnungsnummer, beleg, quittung,
+    facture, ticket, factura, recibo`,
+  unrelated: `due, by, before, until, till, through, thru, since, from, valid,
+    expires, expire, expiry, expiration, exp, delivery, delivered, ship,
+    shipped, shipping, order date, ordered, period, birth, born, dob, next,
+    previous, last, start, end, ends, effective, arrival, departure, check in,
+    check out, service date, date of service, renewal, return, returns,
+    warranty, promotion, your letter,
+    fällig, fälligkeit, fälligkeitsdatum, zahlbar, zahlungsziel, bis, seit, ab,
+    lieferdatum, lieferung, leistungsdatum, leistungszeitraum, zeitraum,
+    abrechnungszeitraum, bestelldatum, bestellung, auftragsdatum, gültig,
+    geburtsdatum, geboren, anreise, abreise, schreiben vom, nachricht vom,
+    échéance, limite, avant, jusqu'au, depuis, livraison, date de commande,
+    commande du, période, valable, validité, naissance, prestation, arrivée,
+    départ, courrier du, lettre du,
+    vencimiento, vence, antes, hasta, desde, entrega, fecha de pedido,
+    fecha del pedido, periodo, válido, caducidad, nacimiento, llegada, salida`,
+  // Longer phrases that keep "by" from matching as a deadline.
+  neutral: 'served by, closed by, sold by, printed by, prepared by, paid by',
+});

@@ -1,0 +1,51 @@
+import type { DateOrder } from '@/reading/types';
+
+import type { ParsedFieldValue } from '../types';
+import { getEnglishMonthName, getMonthNumber } from './dateVocabulary';
+import { findDates, isAmbiguousDate } from './findDates';
+
+const EXAMPLE_DATE = '2026-03-14';
+
+function formatLongDate(isoDate: string, dateOrder: DateOrder): string {
+  const [year, month, day] = isoDate.split('-').map(Number);
+  const monthName = getEnglishMonthName(month);
+  return dateOrder === 'dayFirst'
+    ? `${day} ${monthName} ${year}`
+    : `${monthName} ${day}, ${year}`;
+}
+
+function describeInvalidDate(foldedText: string): string {
+  const partCount = (foldedText.match(/\d+|[a-z]+/g) ?? []).filter(
+    (token) => /\d/.test(token) || getMonthNumber(token),
+  ).length;
+  if (partCount === 3) return 'That date isn’t on the calendar.';
+  if (partCount === 2) return 'A date needs a day, a month and a year.';
+  return 'That doesn’t look like a date.';
+}
+
+/** `dateOrder` only words the messages: an ambiguous date is never guessed. */
+export function parseTypedDate(
+  foldedText: string,
+  dateOrder: DateOrder,
+): ParsedFieldValue {
+  const dates = findDates(foldedText);
+  if (dates.length > 1) return { error: 'Type only one date.' };
+  if (dates.length === 0) {
+    const example = formatLongDate(EXAMPLE_DATE, dateOrder);
+    return {
+      error: `${describeInvalidDate(foldedText)} Write it like ${example} or ${EXAMPLE_DATE}.`,
+    };
+  }
+
+  const [date] = dates;
+  const isDayFirstByConvention =
+    date.format === 'dotted' && dateOrder === 'dayFirst';
+  if (isAmbiguousDate(date) && !isDayFirstByConvention) {
+    const dayFirst = formatLongDate(date.readings.dayFirst, dateOrder);
+    const monthFirst = formatLongDate(date.readings.monthFirst, dateOrder);
+    return {
+      error: `The day and month could be either way around. Write ${dayFirst} or ${monthFirst}.`,
+    };
+  }
+  return { value: date.readings.dayFirst };
+}

@@ -1,0 +1,74 @@
+const MAX_TITLE_LENGTH = 60;
+
+/** Phrases that precede a name. Each is a pattern source. */
+const INTRODUCTIONS = [
+  'welcome to',
+  'thanks?(?: you)? for (?:shopping|dining|eating) (?:at|with)(?! us)',
+  'thanks?(?: you)? for (?:visiting|choosing)(?! us)',
+  '(?:from|sold by|seller|absender|emisor) ?:',
+  '(?:owned|operated|managed) by ?:?',
+  '(?:herzlich )?willkommen (?:beim?|im|in der|in)',
+  'vielen dank für ihren (?:einkauf|besuch) (?:bei|im)',
+  'bienvenue (?:chez|[aà]|au|dans votre)',
+  'bienvenid[oa]s? al?',
+  'gracias por (?:comprar|su compra|su visita) (?:en|a)',
+];
+const INTRODUCTION_PATTERN = new RegExp(
+  `^(?:${INTRODUCTIONS.join('|')}) `,
+  'i',
+);
+
+/** Each marks where the name ends and other details begin. */
+const NAME_END_PATTERNS = [
+  // A separator in a one-line letterhead.
+  / [·•|] /,
+  /(?:,| -) (?=[^,]{0,40}\d)/,
+  // A registration number, bare or in brackets.
+  /[(<[][^()]{0,20}\d{4}/,
+  / [a-z]{0,3}\d{5}/i,
+  // A branch number.
+  /(?: store)? ?# ?\d/i,
+  // A labeled detail.
+  /[ (](?:tel|phone|fax|gst|vat|siret|cif|nif|co\.? ?(?:no|reg)|company no|reg\.? no)\b/i,
+  // The heading of the next column, when OCR joins both into one line.
+  / (?:tax )?(?:invoice|rechnung|facture|factura)\b/i,
+];
+
+const LEADING_NOISE_PATTERN = /^(?:#\d+|\d{5,}|[^\p{L}\d(])+/u;
+const NAME_CHARACTER_PATTERN = /[\p{L}\d)]/u;
+
+function trimPunctuation(text: string): string {
+  let end = text.length;
+  while (end > 0 && !NAME_CHARACTER_PATTERN.test(text[end - 1])) end -= 1;
+  return text.slice(0, end).replace(/^\(([^()]*)\)$/, '$1');
+}
+
+function truncateAtWord(text: string): string {
+  if (text.length <= MAX_TITLE_LENGTH) return text;
+  const spaceIndex = text.lastIndexOf(' ', MAX_TITLE_LENGTH);
+  return text.slice(0, spaceIndex > 0 ? spaceIndex : MAX_TITLE_LENGTH);
+}
+
+/** Restores an O that OCR read as zero inside a word. */
+function repairLetters(text: string): string {
+  return text
+    .replace(/(?<=[A-Za-z])0(?=[a-z])/g, 'o')
+    .replace(/(?<=[A-Z])0(?=[A-Z])/g, 'O');
+}
+
+export function hasIntroduction(text: string): boolean {
+  return INTRODUCTION_PATTERN.test(text.replace(LEADING_NOISE_PATTERN, ''));
+}
+
+/** Reduces a line to the name in it, which can be empty. Keeps the case. */
+export function cleanTitle(text: string): string {
+  let name = repairLetters(text)
+    .replace(LEADING_NOISE_PATTERN, '')
+    .replace(INTRODUCTION_PATTERN, '');
+  for (const pattern of NAME_END_PATTERNS) {
+    const endIndex = name.search(pattern);
+    if (endIndex >= 0) name = name.slice(0, endIndex);
+  }
+  const printableName = name.replace(/[\\*?"<>|_~=“”«» ]+/g, ' ').trim();
+  return trimPunctuation(truncateAtWord(printableName));
+}

@@ -1,0 +1,81 @@
+import { matchAmountLabels } from './amountVocabulary';
+
+export type AmountRole =
+  /** Explicitly final, such as "amount due". */
+  | 'payable'
+  | 'total'
+  /** Possibly the total, such as "amount" or "balance". */
+  | 'weakTotal'
+  | 'subtotal'
+  | 'tax'
+  | 'surcharge'
+  | 'discount'
+  | 'rounding'
+  /** Money handed over, which can exceed the total. */
+  | 'tendered'
+  | 'card'
+  | 'change'
+  /** Never the total, such as loyalty points or a suggested tip. */
+  | 'unrelated';
+
+type Category = ReturnType<typeof matchAmountLabels>[number]['category'];
+
+/** For labels without a word for "total", in order of precedence. */
+const ROLE_BY_CATEGORY: [Category, AmountRole][] = [
+  ['rounding', 'rounding'],
+  ['discount', 'discount'],
+  ['gross', 'weakTotal'],
+  ['tax', 'tax'],
+  ['surcharge', 'surcharge'],
+  ['card', 'card'],
+  ['cash', 'tendered'],
+  ['payment', 'tendered'],
+  ['amount', 'weakTotal'],
+  ['net', 'weakTotal'],
+];
+
+/** Words that change what a "total" is the total of, in order of precedence. */
+const ROLE_BY_TOTAL_QUALIFIER: [Category, AmountRole][] = [
+  ['rounding', 'payable'],
+  ['discount', 'discount'],
+  ['tax', 'tax'],
+  ['payable', 'payable'],
+  ['surcharge', 'surcharge'],
+  ['cash', 'tendered'],
+  ['card', 'card'],
+  ['payment', 'weakTotal'],
+  ['count', 'subtotal'],
+];
+
+function isTotalCategory(category: Category): boolean {
+  return category === 'total' || category === 'payable';
+}
+
+/** Returns undefined when `words` has no known label, as in an item's name. */
+export function classifyAmountLabel(words: string[]): AmountRole | undefined {
+  const categories = matchAmountLabels(words).map((match) => match.category);
+  if (categories.length === 0) return undefined;
+  const has = (category: Category) => categories.includes(category);
+  const findRole = (roles: [Category, AmountRole][]) =>
+    roles.find(([category]) => has(category))?.[1];
+
+  if (has('unrelated')) return 'unrelated';
+  if (has('change')) return 'change';
+  if (has('subtotal')) return 'subtotal';
+
+  const hasTotal = categories.some(isTotalCategory);
+  if (has('excluding') && (hasTotal || has('tax'))) return 'subtotal';
+
+  // "Total incl. VAT" is a total, and "VAT included in total" is a tax.
+  const isTaxFirst = categories[0] === 'tax';
+  if (has('including') && !isTaxFirst && (hasTotal || has('amount'))) {
+    return has('payable') || has('rounding') ? 'payable' : 'total';
+  }
+  return hasTotal
+    ? (findRole(ROLE_BY_TOTAL_QUALIFIER) ?? 'total')
+    : findRole(ROLE_BY_CATEGORY);
+}
+
+export function isTotalRole(role: AmountRole | undefined): boolean {
+  return role === 'payable' || role === 'total' || role === 'weakTotal';
+}
