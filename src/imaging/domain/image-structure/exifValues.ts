@@ -1,6 +1,14 @@
-import { load, type ExpandedTags } from 'exifreader';
+import { load } from 'exifreader';
 
-export const EXIF_TAG_NAMES = [
+import { hasPrefix } from './bytes';
+
+/** Required in JPEG. Some writers also put it in PNG and WebP chunks. */
+export const EXIF_IDENTIFIER = 'Exif\0';
+
+// A padding byte follows the identifier, and its value varies between cameras.
+const EXIF_PREFIX_LENGTH = EXIF_IDENTIFIER.length + 1;
+
+const EXIF_TAG_NAMES = [
   'Orientation',
   'Model',
   'DateTimeOriginal',
@@ -19,18 +27,16 @@ export type ExifValues = Partial<
   Record<(typeof EXIF_TAG_NAMES)[number], unknown>
 >;
 
-export function getExifValues({ exif = {} }: ExpandedTags): ExifValues {
-  const values: ExifValues = {};
-  for (const name of EXIF_TAG_NAMES) {
-    if (exif[name]) values[name] = exif[name].value;
-  }
-  return values;
-}
-
-export function parseExifValues(tiffBytes: Uint8Array): ExifValues {
+export function parseExifValues(bytes: Uint8Array): ExifValues {
+  const tiffOffset = hasPrefix(bytes, EXIF_IDENTIFIER) ? EXIF_PREFIX_LENGTH : 0;
   try {
-    const includeTags = { exif: [...EXIF_TAG_NAMES] };
-    return getExifValues(load(tiffBytes, { expanded: true, includeTags }));
+    const { exif } = load(bytes.subarray(tiffOffset), {
+      expanded: true,
+      includeTags: { exif: [...EXIF_TAG_NAMES] },
+    });
+    return Object.fromEntries(
+      EXIF_TAG_NAMES.map((name) => [name, exif?.[name]?.value]),
+    );
   } catch {
     // Malformed EXIF does not make the image unusable.
     return {};

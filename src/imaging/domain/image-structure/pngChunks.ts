@@ -2,8 +2,8 @@ import type { BufferedReader } from './bufferedReader';
 import { createDataView, readLatin1 } from './bytes';
 import type { ByteRange } from './types';
 
-const CHUNK_HEADER_LENGTH = 8;
-const CHECKSUM_LENGTH = 4;
+export const CHUNK_HEADER_LENGTH = 8;
+export const CHECKSUM_LENGTH = 4;
 
 /** The range covers the header, the payload and the checksum. */
 export interface PngChunk extends ByteRange {

@@ -1,5 +1,6 @@
 import type { BufferedReader } from './bufferedReader';
 import { createDataView, hasPrefix } from './bytes';
+import { EXIF_IDENTIFIER } from './exifValues';
 import { createDamagedError, createTruncatedError } from './imageErrors';
 import { isScanTruncated } from './isScanTruncated';
 import {
@@ -12,7 +13,7 @@ import {
   START_OF_SCAN,
   STUFFED_ZERO,
 } from './jpegMarkers';
-import { EXIF_IDENTIFIER, readMetadataRange } from './readMetadataRange';
+import { readMetadataRange } from './readMetadataRange';
 import type {
   JpegContainer,
   JpegFrame,

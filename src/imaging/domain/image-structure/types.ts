@@ -14,7 +14,7 @@ export interface JpegSegment extends ByteRange {
 }
 
 export interface MetadataRange extends ByteRange {
-  /** A TIFF structure, an XMP packet, or a whole PNG text chunk. */
+  /** An EXIF block, an XMP packet, or a whole PNG text chunk. */
   kind: 'exif' | 'xmp' | 'pngText';
   bytes: Uint8Array;
 }
@@ -46,6 +46,7 @@ export interface ChunkContainer extends BaseContainer {
 export type ImageStructure = (JpegContainer | ChunkContainer) & {
   sizeBytes: number;
   orientation: ExifOrientation;
+  /** Tags of the first EXIF block. */
   exif: ExifValues;
 };
 
