@@ -13,3 +13,6 @@ export function getErrorMessage(error: unknown): string {
     ? message
     : 'Something went wrong';
 }
+
+/** A rejection handler for best-effort work whose failure changes nothing. */
+export function ignoreError(): void {}

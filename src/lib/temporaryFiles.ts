@@ -1,6 +1,7 @@
 import type { AppFiles, AppPath } from '@/services/types';
 
 import { createId } from './createId';
+import { ignoreError } from './errors';
 
 export function createTemporaryPath(extension: string): AppPath {
   return ['cache', 'temporary', `${createId()}.${extension}`];
@@ -20,4 +21,12 @@ export async function writeTemporaryFile(
     throw error;
   }
   return writer.close();
+}
+
+/** Never rejects: a file that cannot be deleted now is deleted at next start. */
+export function releaseTemporaryFile(
+  appFiles: AppFiles,
+  uri: string,
+): Promise<void> {
+  return appFiles.deleteTemporaryFile(uri).catch(ignoreError);
 }

@@ -1,0 +1,11 @@
+import type { PropsWithChildren } from 'react';
+
+import { AppText } from './AppText';
+
+export function Footnote({ children }: PropsWithChildren) {
+  return (
+    <AppText variant="caption" tone="faint" className="px-1">
+      {children}
+    </AppText>
+  );
+}

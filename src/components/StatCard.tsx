@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+
+import type { Tone } from '@/design-system';
+import { formatInteger } from '@/lib/format';
+
+import { AppText } from './AppText';
+
+interface Props {
+  label: string;
+  count: number;
+  tone?: Tone;
+}
+
+/** Two fit side by side in a wrapping row. */
+export function StatCard({ label, count, tone }: Props) {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${formatInteger(count)}`}
+      className="min-w-[45%] max-w-full grow items-center rounded-md border border-line bg-card p-3"
+    >
+      <AppText variant="display" tone={tone}>
+        {formatInteger(count)}
+      </AppText>
+      <AppText variant="caption" tone="soft" className="text-center">
+        {label}
+      </AppText>
+    </View>
+  );
+}

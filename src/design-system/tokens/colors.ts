@@ -1,0 +1,46 @@
+const palette = {
+  sand50: '#FEFBF4',
+  sand100: '#FAF6EC',
+  sand200: '#F4EFE2',
+  sand300: '#EDE6D5',
+  sand400: '#E0D6C0',
+  sand500: '#C9BDA1',
+  brown600: '#72624A',
+  brown700: '#66573F',
+  brown800: '#4A3D2A',
+  brown900: '#372D1D',
+  brass100: '#FAF0DA',
+  brass400: '#C9A565',
+  brass700: '#8A5C1E',
+  teal100: '#E8F3F1',
+  teal700: '#27605E',
+  red100: '#FBEEEB',
+  red700: '#AE3425',
+  violet100: '#EFEDF8',
+  violet700: '#574887',
+};
+
+/** Tailwind derives its classes from these, such as `bg-accent-tint`. */
+export const colorTokens = {
+  page: palette.sand100,
+  card: palette.sand50,
+  inset: palette.sand200,
+  bar: palette.sand300,
+  viewport: palette.brown800,
+  scrim: `${palette.brown900}80`,
+  line: { DEFAULT: palette.sand400, strong: palette.sand500 },
+  content: {
+    DEFAULT: palette.brown900,
+    soft: palette.brown700,
+    faint: palette.brown600,
+  },
+  inverse: { DEFAULT: palette.sand50, soft: palette.sand400 },
+  accent: {
+    DEFAULT: palette.brass700,
+    tint: palette.brass100,
+    line: palette.brass400,
+  },
+  success: { DEFAULT: palette.teal700, tint: palette.teal100 },
+  danger: { DEFAULT: palette.red700, tint: palette.red100 },
+  note: { DEFAULT: palette.violet700, tint: palette.violet100 },
+};
