@@ -1,0 +1,3 @@
+export { TaskProvider } from './components/TaskProvider';
+export { useTaskRunner } from './hooks/useTaskRunner';
+export type * from './types';
