@@ -5,7 +5,7 @@ import type { Candidate } from './types';
 const MAX_CANDIDATE_COUNT = 5;
 
 /** The lead over the next distinct value that a confident field needs. */
-const MIN_CONFIDENT_MARGIN = 2;
+export const MIN_CONFIDENT_MARGIN = 2;
 
 /** Ranks `candidates` by score. Ties keep their input order. */
 export function createPageField(candidates: Candidate[]): PageField {

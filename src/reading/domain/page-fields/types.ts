@@ -1,12 +1,18 @@
-/** A run of text without a column gap, in coordinates corrected for skew. */
-export interface Cell {
+/** Coordinates are in pixels, corrected for the skew of the page. */
+export interface PositionedText {
   text: string;
-  /** The result of `splitWords(text)`. */
-  words: string[];
   left: number;
   right: number;
   centerY: number;
   height: number;
+}
+
+/** A run of text without a column gap. */
+export interface Cell extends PositionedText {
+  /** The result of `splitWords(text)`. */
+  words: string[];
+  /** `text` folded and with digits repaired; empty when it has no digit. */
+  numericText: string;
 }
 
 /** The cells on one baseline, from left to right. Never empty. */

@@ -1,100 +1,94 @@
 import { findCellAbove } from '../layout/cellGeometry';
+import { findSalutationIndex, isSentence } from '../layout/prose';
 import { sumScores } from '../sumScores';
-import { hasCategory } from '../text/createPhraseMatcher';
-import { foldText } from '../text/normalizeText';
-import { repairDigits } from '../text/repairDigits';
 import { splitWords } from '../text/splitWords';
-import type { Cell, Row } from '../types';
-import { matchDateLabels } from './dateVocabulary';
+import type { Row } from '../types';
+import { findDateLabel } from './findDateLabel';
 import { type DateMatch, findDates } from './findDates';
 
 export interface DateMention extends DateMatch {
   /** Higher when the date is more likely the day the document was issued. */
   score: number;
+  /** True when a date label or a time accompanies it. */
+  hasDateContext: boolean;
+  /** True when the digits could be a product code or a reference number. */
+  mayBeCode: boolean;
 }
 
 const DATE_SCORES = {
-  hasIssueLabel: 6,
+  hasIssueLabel: 7,
   hasGenericLabel: 3,
   hasDocumentLabel: 2,
+  hasSecondaryLabel: -2,
   hasUnrelatedLabel: -5,
   hasTimeOnRow: 2,
   hasFullYear: 1,
-  isInSentence: -3,
+  isInSentence: -2,
+  isInLetterBody: -8,
   isInRange: -4,
   isInCode: -3,
   isLooselyFormatted: -4,
   hasUnlikelyYear: -3,
 };
 
-/** In order of precedence: "due date" is unrelated although it has "date". */
-const LABEL_CATEGORIES = ['issue', 'unrelated', 'generic', 'document'] as const;
-const MAX_LABEL_WORD_COUNT = 5;
-const MIN_SENTENCE_WORD_COUNT = 7;
 const LIKELY_YEAR_PATTERN = /^20[0-4]/;
 const TIME_PATTERN = /\d ?[:h] ?[0-5]\d/;
 const RANGE_CONNECTOR_PATTERN = /^ ?(?:-|~|to|bis|au|al?) ?$/;
-
-function classifyLabel(words: string[]) {
-  const matches = matchDateLabels(words.slice(-MAX_LABEL_WORD_COUNT));
-  return LABEL_CATEGORIES.find((category) => hasCategory(matches, category));
-}
-
-/** A cell with a number in it already has its own value. */
-function classifyNeighbor(cell: Cell | undefined) {
-  return cell &&
-    cell.words.length <= MAX_LABEL_WORD_COUNT &&
-    !/\d\d/.test(cell.text)
-    ? classifyLabel(cell.words)
-    : undefined;
-}
-
-function collectCellMentions(
-  rows: Row[],
-  rowIndex: number,
-  cellIndex: number,
-): DateMention[] {
-  const row = rows[rowIndex];
-  const cell = row[cellIndex];
-  if (!/\d/.test(cell.text)) return [];
-  const text = repairDigits(foldText(cell.text));
-
-  return findDates(text).map((date, index, dates) => {
-    const previousDate = dates[index - 1];
-    const nextDate = dates[index + 1];
-    const prefix = text.slice(previousDate?.end ?? 0, date.start);
-    const suffix = text.slice(date.end, nextDate?.start);
-    const label =
-      classifyLabel(splitWords(prefix)) ??
-      classifyNeighbor(row[cellIndex - 1]) ??
-      classifyNeighbor(findCellAbove(rows, rowIndex, cell));
-    const hasTimeOnRow = row.some((other) => TIME_PATTERN.test(other.text));
-    const score = sumScores(DATE_SCORES, {
-      hasIssueLabel: label === 'issue',
-      hasGenericLabel: label === 'generic',
-      hasDocumentLabel: label === 'document',
-      hasUnrelatedLabel: label === 'unrelated',
-      hasTimeOnRow,
-      hasFullYear: date.hasFullYear,
-      isInSentence:
-        cell.words.length >= MIN_SENTENCE_WORD_COUNT && !/: ?$/.test(prefix),
-      isInRange:
-        (!!previousDate && RANGE_CONNECTOR_PATTERN.test(prefix)) ||
-        (!!nextDate && RANGE_CONNECTOR_PATTERN.test(suffix)),
-      isInCode:
-        /(?:[a-z#]|\w[/-])$/.test(prefix) || /^-\d+(?![\d:])/.test(suffix),
-      isLooselyFormatted: date.format === 'loose',
-      hasUnlikelyYear: !LIKELY_YEAR_PATTERN.test(date.readings.dayFirst),
-    });
-    return { ...date, score };
-  });
-}
+const CODE_PREFIX_PATTERN = /(?:[a-z#]|\w[/-])$/;
+const CODE_SUFFIX_PATTERN = /^-\d+(?![\d:])/;
 
 /** Returns every date on the page in reading order, scored by its context. */
 export function collectDateMentions(rows: Row[]): DateMention[] {
+  const salutationIndex = findSalutationIndex(rows);
+
+  function collectCellMentions(rowIndex: number, cellIndex: number) {
+    const row = rows[rowIndex];
+    const cell = row[cellIndex];
+    const text = cell.numericText;
+    return findDates(text).map((date, index, dates) => {
+      const previousDate = dates[index - 1];
+      const nextDate = dates[index + 1];
+      const prefix = text.slice(previousDate?.end ?? 0, date.start);
+      const suffix = text.slice(date.end, nextDate?.start);
+      const label = findDateLabel(splitWords(prefix), [
+        row[cellIndex - 1],
+        findCellAbove(rows, rowIndex, cell),
+      ]);
+      const features = {
+        hasIssueLabel: label === 'issue',
+        hasGenericLabel: label === 'generic',
+        hasDocumentLabel: label === 'document',
+        hasSecondaryLabel: label === 'secondary',
+        hasUnrelatedLabel: label === 'unrelated',
+        hasTimeOnRow: row.some((other) => TIME_PATTERN.test(other.numericText)),
+        hasFullYear: /\d{4}/.test(text.slice(date.start, date.end)),
+        isInSentence: isSentence(cell) && !/: ?$/.test(prefix),
+        isInLetterBody: rowIndex > salutationIndex,
+        isInRange:
+          (previousDate !== undefined &&
+            RANGE_CONNECTOR_PATTERN.test(prefix)) ||
+          (nextDate !== undefined && RANGE_CONNECTOR_PATTERN.test(suffix)),
+        isInCode:
+          CODE_PREFIX_PATTERN.test(prefix) || CODE_SUFFIX_PATTERN.test(suffix),
+        isLooselyFormatted: date.format === 'loose',
+        hasUnlikelyYear: !LIKELY_YEAR_PATTERN.test(date.readings.dayFirst),
+      };
+      const hasDateContext =
+        features.hasTimeOnRow || (label !== undefined && label !== 'document');
+      return {
+        ...date,
+        score: sumScores(DATE_SCORES, features),
+        hasDateContext,
+        mayBeCode:
+          features.isInCode ||
+          features.isLooselyFormatted ||
+          features.hasUnlikelyYear ||
+          !(hasDateContext || features.hasFullYear || date.format === 'named'),
+      };
+    });
+  }
+
   return rows.flatMap((row, rowIndex) =>
-    row.flatMap((_, cellIndex) =>
-      collectCellMentions(rows, rowIndex, cellIndex),
-    ),
+    row.flatMap((_, cellIndex) => collectCellMentions(rowIndex, cellIndex)),
   );
 }

@@ -1,25 +1,18 @@
 import type { PageField } from '@/naming/pageFieldTypes';
 import type { DateOrder } from '@/reading/types';
 
-import { createPageField } from '../createPageField';
+import { createPageField, MIN_CONFIDENT_MARGIN } from '../createPageField';
 import type { Candidate, Row } from '../types';
 import { collectDateMentions, type DateMention } from './collectDateMentions';
-import { isAmbiguousDate } from './findDates';
+import { getConventionalOrder, isAmbiguousDate } from './parseDateParts';
 
 const MIN_SUPPORTED_SCORE = 0;
-
-/** Keeps the other reading on offer without making the field doubtful. */
-const RULED_OUT_READING_SCORE = -2;
 
 /** The order that the page's unambiguous dates, such as 25/03/2026, agree on. */
 function findProvenOrder(mentions: DateMention[]): DateOrder | undefined {
   const orders = new Set(
     mentions
-      .filter((mention) => mention.format !== 'loose')
-      .filter(
-        (mention) =>
-          mention.hasFullYear || mention.score >= MIN_SUPPORTED_SCORE,
-      )
+      .filter((mention) => !mention.mayBeCode)
       .flatMap((mention) => mention.provenOrder ?? []),
   );
   return orders.size === 1 ? [...orders][0] : undefined;
@@ -30,26 +23,28 @@ export function extractDate(rows: Row[], regionOrder: DateOrder): PageField {
   const provenOrder = findProvenOrder(mentions);
 
   function createCandidates(mention: DateMention): Candidate[] {
-    const { readings, score, format } = mention;
-    // Countries that write dates with periods put the day first.
-    const pageOrder =
-      provenOrder ?? (format === 'dotted' ? 'dayFirst' : undefined);
+    const { readings, score, mayBeCode } = mention;
+    const pageOrder = provenOrder ?? getConventionalOrder(mention);
     const order = pageOrder ?? regionOrder;
     const preferred = {
       value: readings[order],
       score,
-      isWellSupported: score >= MIN_SUPPORTED_SCORE && format !== 'loose',
+      isWellSupported: score >= MIN_SUPPORTED_SCORE && !mayBeCode,
     };
     if (!isAmbiguousDate(mention)) return [preferred];
 
-    // Unless the page and the region agree, the readings tie, which is doubtful.
+    // The readings tie, which is doubtful, unless the page and region agree.
     const alternative = {
       value: readings[order === 'dayFirst' ? 'monthFirst' : 'dayFirst'],
-      score: score + (pageOrder === regionOrder ? RULED_OUT_READING_SCORE : 0),
+      score: pageOrder === regionOrder ? score - MIN_CONFIDENT_MARGIN : score,
       isWellSupported: false,
     };
     return [preferred, alternative];
   }
 
-  return createPageField(mentions.flatMap(createCandidates));
+  // Unlabeled digits such as 20260314 are more often a serial number.
+  const plausibleMentions = mentions.filter(
+    (mention) => mention.format !== 'loose' || mention.hasDateContext,
+  );
+  return createPageField(plausibleMentions.flatMap(createCandidates));
 }

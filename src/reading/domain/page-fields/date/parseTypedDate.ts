@@ -2,7 +2,8 @@ import type { DateOrder } from '@/reading/types';
 
 import type { ParsedFieldValue } from '../types';
 import { getEnglishMonthName, getMonthNumber } from './dateVocabulary';
-import { findDates, isAmbiguousDate } from './findDates';
+import { findDates } from './findDates';
+import { getConventionalOrder, isAmbiguousDate } from './parseDateParts';
 
 const EXAMPLE_DATE = '2026-03-14';
 
@@ -23,7 +24,7 @@ function describeInvalidDate(foldedText: string): string {
   return 'That doesn’t look like a date.';
 }
 
-/** `dateOrder` only words the messages: an ambiguous date is never guessed. */
+/** Rejects 03/04/2026 in every region, and 03.04.2026 in month-first ones. */
 export function parseTypedDate(
   foldedText: string,
   dateOrder: DateOrder,
@@ -38,9 +39,7 @@ export function parseTypedDate(
   }
 
   const [date] = dates;
-  const isDayFirstByConvention =
-    date.format === 'dotted' && dateOrder === 'dayFirst';
-  if (isAmbiguousDate(date) && !isDayFirstByConvention) {
+  if (isAmbiguousDate(date) && getConventionalOrder(date) !== dateOrder) {
     const dayFirst = formatLongDate(date.readings.dayFirst, dateOrder);
     const monthFirst = formatLongDate(date.readings.monthFirst, dateOrder);
     return {

@@ -6,7 +6,6 @@ const INTRODUCTIONS = [
   'thanks?(?: you)? for (?:shopping|dining|eating) (?:at|with)(?! us)',
   'thanks?(?: you)? for (?:visiting|choosing)(?! us)',
   '(?:from|sold by|seller|absender|emisor) ?:',
-  '(?:owned|operated|managed) by ?:?',
   '(?:herzlich )?willkommen (?:beim?|im|in der|in)',
   'vielen dank für ihren (?:einkauf|besuch) (?:bei|im)',
   'bienvenue (?:chez|[aà]|au|dans votre)',
@@ -14,9 +13,13 @@ const INTRODUCTIONS = [
   'gracias por (?:comprar|su compra|su visita) (?:en|a)',
 ];
 const INTRODUCTION_PATTERN = new RegExp(
-  `^(?:${INTRODUCTIONS.join('|')}) `,
+  `^(?:${INTRODUCTIONS.join('|')})(?: |$)`,
   'i',
 );
+
+/** Precede a subject or an owner, which rank below the sender's own name. */
+const SECONDARY_LABEL_PATTERN =
+  /^(?:(?:subject|re|betreff|objet|asunto) ?:|(?:owned|operated|managed) by ?:?) ?/i;
 
 /** Each marks where the name ends and other details begin. */
 const NAME_END_PATTERNS = [
@@ -40,7 +43,7 @@ const NAME_CHARACTER_PATTERN = /[\p{L}\d)]/u;
 function trimPunctuation(text: string): string {
   let end = text.length;
   while (end > 0 && !NAME_CHARACTER_PATTERN.test(text[end - 1])) end -= 1;
-  return text.slice(0, end).replace(/^\(([^()]*)\)$/, '$1');
+  return text.slice(0, end).replace(/^\(([^()]*)\)?$/, '$1');
 }
 
 function truncateAtWord(text: string): string {
@@ -60,11 +63,16 @@ export function hasIntroduction(text: string): boolean {
   return INTRODUCTION_PATTERN.test(text.replace(LEADING_NOISE_PATTERN, ''));
 }
 
+export function hasSecondaryLabel(text: string): boolean {
+  return SECONDARY_LABEL_PATTERN.test(text);
+}
+
 /** Reduces a line to the name in it, which can be empty. Keeps the case. */
 export function cleanTitle(text: string): string {
   let name = repairLetters(text)
     .replace(LEADING_NOISE_PATTERN, '')
-    .replace(INTRODUCTION_PATTERN, '');
+    .replace(INTRODUCTION_PATTERN, '')
+    .replace(SECONDARY_LABEL_PATTERN, '');
   for (const pattern of NAME_END_PATTERNS) {
     const endIndex = name.search(pattern);
     if (endIndex >= 0) name = name.slice(0, endIndex);

@@ -1,9 +1,4 @@
-/** Stay lowercase inside a title. */
-const MINOR_WORDS = new Set(
-  'and of the at for und am im zum zur der von et de du des la le les au aux y del el los las'.split(
-    ' ',
-  ),
-);
+import { MINOR_WORDS } from './titleVocabulary';
 
 const FIXED_SPELLINGS = new Map(
   'GmbH AG KG OHG GbR UG LLC LLP PLC SARL SAS SASU EURL SA SL SLU Ltd Sdn Bhd Mr Mrs Dr St USA UK DIY II III'

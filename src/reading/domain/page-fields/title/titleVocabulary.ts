@@ -1,10 +1,21 @@
 import { createPhraseMatcher } from '../text/createPhraseMatcher';
 
-/** Each list runs English, German, French, Spanish. None names a business. */
+/** Articles, prepositions and conjunctions. They stay lowercase in a title. */
+export const MINOR_WORDS = new Set(
+  `and of the at for und am im zum zur der von für
+  et de du des la le les au aux y del el los las`.split(/\s+/),
+);
+
+/**
+ * English, German, French and Spanish, with a few Malay address and company
+ * terms. No entry names a business.
+ */
 export const matchTitlePhrases = createPhraseMatcher({
-  legalForm: `inc, incorporated, llc, llp, ltd, limited, plc, corp, corporation, co,
-    pty, pte, plt, sdn bhd, sdn, bhd, berhad, s/b,
-    gmbh, mbh, ag, kg, ohg, gbr, ug, ek, ev, eg, sarl, sas, sasu, eurl, sa, sl, slu`,
+  legalForm: `incorporated, llc, llp, ltd, plc, corp, corporation, pty, pte, plt,
+    sdn, bhd, berhad, s/b, gmbh, mbh, ohg, gbr, sarl, sasu, eurl`,
+  // These are also ordinary words, units or state codes.
+  shortLegalForm:
+    'inc, limited, co, ag, kg, ug, ek, ev, eg, sas, sa, sl, slu, sb',
   trade: `company, group, holdings, enterprise, enterprises, trading, marketing,
     industries, international, services, solutions, systems, associates,
     partners, consulting, studio, agency, supply, supplies, retail, wholesale,
@@ -44,9 +55,13 @@ export const matchTitlePhrases = createPhraseMatcher({
     po box, jalan, jln, lorong, taman, persiaran, bandar,
     straße, str, platz, weg, allee, postfach, rue, av, bd, chemin, quai, route, cedex,
     calle, avenida, avda, plaza, paseo, carretera`,
-  recipient: `bill to, billed to, invoice to, ship to, sold to, deliver to, customer,
+  recipient: `to, bill to, billed to, invoice to, ship to, sold to, deliver to, customer,
     client, attn, billing address, shipping address, prepared for,
-    rechnungsadresse, lieferadresse, rechnung an, empfänger, kunde,
+    rechnungsadresse, lieferadresse, rechnung an, empfänger, kunde, herrn, frau,
     facturé à, facturer à, destinataire, adresse de facturation,
     cliente, facturar a, destinatario, datos del cliente`,
 });
+
+export type TitleCategory = ReturnType<
+  typeof matchTitlePhrases
+>[number]['category'];

@@ -20,6 +20,9 @@ export type AmountRole =
 
 type Category = ReturnType<typeof matchAmountLabels>[number]['category'];
 
+/** Earlier words on a long line belong to another column or clause. */
+const MAX_LABEL_WORD_COUNT = 7;
+
 /** For labels without a word for "total", in order of precedence. */
 const ROLE_BY_CATEGORY: [Category, AmountRole][] = [
   ['rounding', 'rounding'],
@@ -31,7 +34,6 @@ const ROLE_BY_CATEGORY: [Category, AmountRole][] = [
   ['cash', 'tendered'],
   ['payment', 'tendered'],
   ['amount', 'weakTotal'],
-  ['net', 'weakTotal'],
 ];
 
 /** Words that change what a "total" is the total of, in order of precedence. */
@@ -44,7 +46,7 @@ const ROLE_BY_TOTAL_QUALIFIER: [Category, AmountRole][] = [
   ['cash', 'tendered'],
   ['card', 'card'],
   ['payment', 'weakTotal'],
-  ['count', 'subtotal'],
+  ['count', 'weakTotal'],
 ];
 
 function isTotalCategory(category: Category): boolean {
@@ -53,7 +55,9 @@ function isTotalCategory(category: Category): boolean {
 
 /** Returns undefined when `words` has no known label, as in an item's name. */
 export function classifyAmountLabel(words: string[]): AmountRole | undefined {
-  const categories = matchAmountLabels(words).map((match) => match.category);
+  const categories = matchAmountLabels(words.slice(-MAX_LABEL_WORD_COUNT)).map(
+    (match) => match.category,
+  );
   if (categories.length === 0) return undefined;
   const has = (category: Category) => categories.includes(category);
   const findRole = (roles: [Category, AmountRole][]) =>
@@ -64,7 +68,8 @@ export function classifyAmountLabel(words: string[]): AmountRole | undefined {
   if (has('subtotal')) return 'subtotal';
 
   const hasTotal = categories.some(isTotalCategory);
-  if (has('excluding') && (hasTotal || has('tax'))) return 'subtotal';
+  if (has('excluding') && (has('total') || has('tax'))) return 'subtotal';
+  if (has('containing') && has('tax')) return 'tax';
 
   // "Total incl. VAT" is a total, and "VAT included in total" is a tax.
   const isTaxFirst = categories[0] === 'tax';
@@ -76,6 +81,14 @@ export function classifyAmountLabel(words: string[]): AmountRole | undefined {
     : findRole(ROLE_BY_CATEGORY);
 }
 
-export function isTotalRole(role: AmountRole | undefined): boolean {
-  return role === 'payable' || role === 'total' || role === 'weakTotal';
+export function isExplicitTotal(role: AmountRole | undefined): boolean {
+  return role === 'payable' || role === 'total';
+}
+
+export function isSum(role: AmountRole | undefined): boolean {
+  return isExplicitTotal(role) || role === 'weakTotal' || role === 'subtotal';
+}
+
+export function isPayment(role: AmountRole | undefined): boolean {
+  return role === 'tendered' || role === 'card';
 }

@@ -1,45 +1,10 @@
-import { type AmountRole, isTotalRole } from './classifyAmountLabel';
+import { type AmountRole, isPayment, isSum } from './classifyAmountLabel';
 import type { AmountEntry } from './collectAmountEntries';
 
-/** `result` equals `base` plus the taxes and other adjustments between them. */
-export interface Derivation {
-  base: AmountEntry;
-  result: AmountEntry;
-}
-
 /** The number of preceding entries that a check considers. */
-const SEARCH_WINDOW = 8;
+const SEARCH_WINDOW = 7;
 
-/** Cash rounding to the nearest 0.05 or 0.10 changes a total by at most this. */
-const MAX_ROUNDING_CENTS = 5;
-
-export function isRoundingOf(roundedCents: number, cents: number): boolean {
-  return (
-    roundedCents % 5 === 0 &&
-    cents % 5 !== 0 &&
-    Math.abs(roundedCents - cents) < MAX_ROUNDING_CENTS
-  );
-}
-
-function getPrecedingEntries(entries: AmountEntry[], index: number) {
-  return entries.slice(Math.max(0, index - SEARCH_WINDOW), index);
-}
-
-/** Returns each value of money tendered minus change, in cents. */
-export function findNetPayments(entries: AmountEntry[]): Set<number> {
-  const netPayments = new Set<number>();
-  entries.forEach((change, index) => {
-    if (change.role !== 'change') return;
-    const payments = getPrecedingEntries(entries, index)
-      .filter((entry) => entry.cents > change.cents)
-      .reverse();
-    const payment = payments.find(
-      ({ role }) => role === 'tendered' || role === 'card',
-    );
-    if (payment) netPayments.add(payment.cents - change.cents);
-  });
-  return netPayments;
-}
+const CASH_ROUNDING_STEP_CENTS = 5;
 
 /** The signs that an adjustment can have. Zero covers an included tax. */
 const SIGNS_BY_ROLE: Partial<Record<AmountRole, number[]>> = {
@@ -49,45 +14,83 @@ const SIGNS_BY_ROLE: Partial<Record<AmountRole, number[]>> = {
   rounding: [0, 1, -1],
 };
 
-function listAdjustedValues(base: AmountEntry, adjustments: AmountEntry[]) {
-  let values = [base.cents];
-  for (const { role, cents } of adjustments) {
-    const signs = role ? SIGNS_BY_ROLE[role] : [0, 1];
-    if (!signs || cents === 0) continue;
-    values = values.flatMap((value) =>
-      signs.map((sign) => value + sign * cents),
-    );
+export function isRoundingOf(roundedCents: number, cents: number): boolean {
+  return (
+    roundedCents % CASH_ROUNDING_STEP_CENTS === 0 &&
+    Math.abs(roundedCents - cents) < CASH_ROUNDING_STEP_CENTS
+  );
+}
+
+function getPrecedingEntries(entries: AmountEntry[], index: number) {
+  return entries.slice(Math.max(0, index - SEARCH_WINDOW), index);
+}
+
+/** Returns the money tendered minus the change, in cents. */
+export function findNetPayment(entries: AmountEntry[]): number | undefined {
+  const changeIndex = entries.findIndex((entry) => entry.role === 'change');
+  if (changeIndex < 0) return undefined;
+  const changeCents = entries[changeIndex].cents;
+  const preceding = getPrecedingEntries(entries, changeIndex).reverse();
+  const differences = preceding
+    // Any label directly above the change, such as "Total paid", is a payment.
+    .filter(
+      (entry, index) =>
+        isPayment(entry.role) || (index === 0 && changeCents > 0),
+    )
+    .map((entry) => entry.cents - changeCents)
+    .filter((cents) => cents > 0);
+  const isPrintedSum = (cents: number) =>
+    preceding.some((entry) => isSum(entry.role) && entry.cents === cents);
+  return differences.find(isPrintedSum) ?? differences[0];
+}
+
+function getSigns(adjustment: AmountEntry, result: AmountEntry): number[] {
+  if (!adjustment.role) return [0, adjustment.isNegative ? -1 : 1];
+  // An invoice subtracts earlier payments to give the balance due.
+  if (isPayment(adjustment.role) && result.role === 'payable') return [0, -1];
+  return SIGNS_BY_ROLE[adjustment.role] ?? [0];
+}
+
+/**
+ * Returns the earlier sums that give `cents` at `entries[index]` after taxes
+ * and other adjustments, such as the subtotal of a total.
+ */
+export function findBaseSums(
+  entries: AmountEntry[],
+  index: number,
+  cents: number,
+): number[] {
+  const baseSums: number[] = [];
+  let unadjustedValues = [cents];
+  for (const entry of getPrecedingEntries(entries, index).reverse()) {
+    if (entry.cents === 0) continue;
+    if (!isSum(entry.role)) {
+      const signs = getSigns(entry, entries[index]);
+      unadjustedValues = unadjustedValues.flatMap((value) =>
+        signs.map((sign) => value - sign * entry.cents),
+      );
+    } else if (
+      entry.cents !== cents &&
+      (unadjustedValues.includes(entry.cents) ||
+        isRoundingOf(cents, entry.cents))
+    ) {
+      baseSums.push(entry.cents);
+    }
   }
-  return values;
+  return baseSums;
 }
 
-/** Finds totals that follow arithmetically from an earlier, different sum. */
-export function findDerivations(entries: AmountEntry[]): Derivation[] {
-  return entries.flatMap((result, resultIndex) => {
-    if (!isTotalRole(result.role) || result.cents === 0) return [];
-    const preceding = getPrecedingEntries(entries, resultIndex);
-    return preceding
-      .filter(
-        (base, index) =>
-          (base.role === 'subtotal' || isTotalRole(base.role)) &&
-          base.cents !== result.cents &&
-          base.cents > 0 &&
-          (isRoundingOf(result.cents, base.cents) ||
-            listAdjustedValues(base, preceding.slice(index + 1)).includes(
-              result.cents,
-            )),
-      )
-      .map((base) => ({ base, result }));
-  });
-}
-
-/** Adds the rightmost amount of each item row above the first sum. */
+/** Adds the rightmost amount of each row above the first sum. */
 export function sumItemPrices(entries: AmountEntry[]): number {
   let sum = 0;
-  for (const [index, { role, cents, rowIndex }] of entries.entries()) {
-    if (role === 'subtotal' || isTotalRole(role)) break;
-    if (entries[index + 1]?.rowIndex === rowIndex) continue;
-    sum += role === 'discount' ? -cents : cents;
+  for (const [index, entry] of entries.entries()) {
+    // The first item can have the column heading "Total" as its label.
+    if (isSum(entry.role) && !entry.hasDetachedLabel) return sum;
+    if (entries[index + 1]?.rowIndex === entry.rowIndex) continue;
+    sum +=
+      entry.isNegative || entry.role === 'discount'
+        ? -entry.cents
+        : entry.cents;
   }
-  return sum;
+  return 0;
 }

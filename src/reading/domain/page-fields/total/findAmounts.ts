@@ -1,84 +1,99 @@
-export interface AmountMatch {
+interface ParsedAmount {
   /** The absolute value. */
   cents: number;
   /** False when the digits may be a count or a damaged amount. */
   isWellFormed: boolean;
   /** Another reading, if OCR dropped the decimal point or inserted a space. */
   alternativeCents?: number;
+}
+
+export interface AmountMatch extends ParsedAmount {
+  isNegative: boolean;
+  /** Character offsets; `end` is exclusive. */
   start: number;
   end: number;
 }
 
-const CURRENCY_CODES = 'eur euro euros usd gbp chf cad aud mxn myr rm'.split(
-  ' ',
-);
+/** A number with up to `CONTEXT_LENGTH` characters on each side. */
+interface NumberToken {
+  prefix: string;
+  text: string;
+  suffix: string;
+}
 
-/** A pattern source that matches a currency sign or code in folded text. */
-const CURRENCY = `(?:[$€£¥]|(?<![a-z])(?:${CURRENCY_CODES.join('|')})(?![a-z]))`;
+const CONTEXT_LENGTH = 8;
+
+const CURRENCY_CODES = 'eur|euros?|usd|gbp|chf|cad|aud|mxn|myr|rm';
+const CURRENCY = `(?:[$€£¥]|(?<![a-z])(?:${CURRENCY_CODES})(?![a-z]))`;
+const CURRENCY_PREFIX_PATTERN = new RegExp(`${CURRENCY} ?$`);
+const CURRENCY_SUFFIX_PATTERN = new RegExp(`^(?:[.,]-| ?${CURRENCY}(?! ?\\d))`);
+const MINUS_PREFIX_PATTERN = new RegExp(`(?<!-)-${CURRENCY}?$`);
 
 /** A space groups thousands only before a decimal comma or a currency. */
 const SPACED_THOUSANDS = String.raw`\d{1,3}(?: \d{3}){1,3}(?=,\d| ?${CURRENCY})`;
+const INTEGER = String.raw`(?:\d{1,3}(?:(?:[.,] ?|')\d{3}){1,3}|${SPACED_THOUSANDS}|\d{1,9})`;
+const DECIMAL = String.raw`${INTEGER} ?[.,] ?\d\d(?![.,/:]?\d)`;
 
 /** Consumes dates, times and percentages whole, so no part of one matches. */
 const NUMBER_PATTERN = new RegExp(
-  String.raw`(?:${SPACED_THOUSANDS}|\d+ ?[.,] ?\d\d(?![\d.,/:])|\d+)(?:[.,'/:]\d+)*(?: ?%)?`,
+  String.raw`(?:${DECIMAL}|${SPACED_THOUSANDS}|\d+(?:[.,'/:]\d+)*)(?: ?%)?`,
   'g',
 );
-const INTEGER = String.raw`(?:\d{1,3}(?:[.,' ]\d{3}){1,3}|\d{1,9})`;
-const DECIMAL_PATTERN = new RegExp(String.raw`^${INTEGER} ?[.,] ?\d\d$`);
-const INTEGER_PATTERN = new RegExp(`^${INTEGER}$`);
-const CURRENCY_PREFIX_PATTERN = new RegExp(`${CURRENCY} ?$`);
-const CURRENCY_SUFFIX_PATTERN = new RegExp(`^(?:[.,]-| ?${CURRENCY}(?! ?\\d))`);
-const DETACHED_DIGITS_PATTERN = /(?<![\d.,/])(\d{1,3}) $/;
-const CONTEXT_LENGTH = 8;
-const MAX_BARE_DIGIT_COUNT = 5;
+const DECIMAL_PATTERN = new RegExp(`^${DECIMAL}$`);
+const INTEGER_PATTERN = /^(?:\d{1,3}(?:[.,' ]\d{3}){1,3}|\d{1,6})$/;
+const YEAR_PATTERN = /^(?:19|20)\d\d$/;
 
 function parseDigits(text: string): number {
   return Number(text.replace(/\D/g, ''));
 }
 
-function parseAmount(
-  token: string,
-  prefix: string,
-  suffix: string,
-): Omit<AmountMatch, 'start' | 'end'> | null {
-  const digits = parseDigits(token);
-  const detachedDigits = DETACHED_DIGITS_PATTERN.exec(prefix)?.[1];
-  const joinedDigits = detachedDigits
-    ? parseDigits(detachedDigits + token)
-    : undefined;
-  if (DECIMAL_PATTERN.test(token)) {
-    return {
-      cents: digits,
-      isWellFormed: true,
-      alternativeCents: joinedDigits,
-    };
+/** Reads "2 3.80" as 2380. Undefined when no digits precede the token. */
+function joinDetachedDigits({ prefix, text }: NumberToken): number | undefined {
+  const detachedDigits = /(?<![\d.,/])\d{1,3} $/.exec(prefix)?.[0];
+  return detachedDigits ? parseDigits(detachedDigits + text) : undefined;
+}
+
+/** "23.80", "1.234,50", "23. 80" or ".05". */
+function parseDecimal(token: NumberToken): ParsedAmount | null {
+  const isFractionOnly =
+    /^\d\d$/.test(token.text) && /(?:^|[ ($-])\.$/.test(token.prefix);
+  if (!isFractionOnly && !DECIMAL_PATTERN.test(token.text)) return null;
+  return {
+    cents: parseDigits(token.text),
+    isWellFormed: true,
+    alternativeCents: joinDetachedDigits(token),
+  };
+}
+
+/** "23.8", "23.8 0" or "23 80" at the end of a line. */
+function parseDamagedDecimal(token: NumberToken): ParsedAmount | null {
+  const { text, suffix } = token;
+  let cents: number | undefined;
+  if (/^\d{1,6}[.,]\d$/.test(text) && /^(?: \d)?\W*$/.test(suffix)) {
+    cents = parseDigits(text) * 10 + parseDigits(suffix);
+  } else if (/^\d\d$/.test(text) && /^\W*$/.test(suffix)) {
+    cents = joinDetachedDigits(token);
   }
-  if (/^\d{1,6}[.,]\d$/.test(token) && /^(?: \d)?\W*$/.test(suffix)) {
-    // "23.8" or "23.8 0"
-    return { cents: digits * 10 + parseDigits(suffix), isWellFormed: false };
-  }
-  if (!INTEGER_PATTERN.test(token) || /^ \d/.test(suffix)) return null;
-  if (token.length === 2 && /(?:^|[ ($-]|rm)\.$/.test(prefix)) {
-    // ".05"
-    return { cents: digits, isWellFormed: true };
-  }
-  if (token.length === 2 && joinedDigits && /^\W*$/.test(suffix)) {
-    // "23 80"
-    return { cents: joinedDigits, isWellFormed: false };
-  }
+  return cents === undefined ? null : { cents, isWellFormed: false };
+}
+
+/** "$1,200", "45 €", "45,-", or a bare number at the end of a line. */
+function parseWholeAmount({
+  prefix,
+  text,
+  suffix,
+}: NumberToken): ParsedAmount | null {
+  if (!INTEGER_PATTERN.test(text) || /^ \d/.test(suffix)) return null;
   const hasCurrency =
     CURRENCY_PREFIX_PATTERN.test(prefix) ||
     CURRENCY_SUFFIX_PATTERN.test(suffix);
   const isBare =
-    suffix === '' &&
-    token.length <= MAX_BARE_DIGIT_COUNT &&
-    /(?:^|[ :])$/.test(prefix);
+    suffix === '' && /(?:^|[ :])$/.test(prefix) && !YEAR_PATTERN.test(text);
   if (!hasCurrency && !isBare) return null;
   return {
-    cents: digits * 100,
+    cents: parseDigits(text) * 100,
     isWellFormed: hasCurrency,
-    alternativeCents: /^\d{3,}$/.test(token) ? digits : undefined,
+    alternativeCents: /^\d{3,}$/.test(text) ? Number(text) : undefined,
   };
 }
 
@@ -89,16 +104,19 @@ export function findAmounts(foldedText: string): AmountMatch[] {
   while ((match = NUMBER_PATTERN.exec(foldedText))) {
     const start = match.index;
     const end = NUMBER_PATTERN.lastIndex;
-    const amount = parseAmount(
-      match[0],
-      foldedText.slice(Math.max(0, start - CONTEXT_LENGTH), start),
-      foldedText.slice(end, end + CONTEXT_LENGTH),
-    );
-    if (amount) amounts.push({ ...amount, start, end });
+    const token = {
+      prefix: foldedText.slice(Math.max(0, start - CONTEXT_LENGTH), start),
+      text: match[0],
+      suffix: foldedText.slice(end, end + CONTEXT_LENGTH),
+    };
+    const amount =
+      parseDecimal(token) ??
+      parseDamagedDecimal(token) ??
+      parseWholeAmount(token);
+    if (!amount) continue;
+    const isNegative =
+      MINUS_PREFIX_PATTERN.test(token.prefix) || token.suffix === '-';
+    amounts.push({ ...amount, isNegative, start, end });
   }
   return amounts;
-}
-
-export function formatCents(cents: number): string {
-  return (cents / 100).toFixed(2);
 }

@@ -1,5 +1,5 @@
 import type { ParsedFieldValue } from '../types';
-import { formatCents } from './findAmounts';
+import { formatCents } from './formatCents';
 
 const MAX_INTEGER_DIGIT_COUNT = 12;
 

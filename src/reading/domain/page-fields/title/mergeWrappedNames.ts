@@ -1,0 +1,65 @@
+import type { Cell } from '../types';
+import { parseTitleLine, type TitleLine } from './parseTitleLine';
+
+/** A conjunction or an unclosed parenthesis at the end of a line. */
+const TRAILING_CONNECTOR_PATTERN =
+  /(?:&| and| of| und| et| de| y|\([^)\d]{1,30})$/i;
+const LEADING_CONNECTOR_PATTERN = /^(?:&|and |und )/i;
+
+const MIN_SAME_FONT_RATIO = 0.8;
+
+function getWidth(cell: Cell): number {
+  return cell.right - cell.left;
+}
+
+/** Character width is steadier than box height, which depends on descenders. */
+function haveSameFontSize(first: Cell, second: Cell): boolean {
+  const widths = [first, second].map(
+    (cell) => getWidth(cell) / cell.text.length,
+  );
+  return Math.min(...widths) / Math.max(...widths) >= MIN_SAME_FONT_RATIO;
+}
+
+function continuesName(upper: TitleLine, lower: TitleLine): boolean {
+  if (upper.kind !== 'name' || lower.kind !== 'name') return false;
+  if (
+    TRAILING_CONNECTOR_PATTERN.test(upper.cell.text) ||
+    LEADING_CONNECTOR_PATTERN.test(lower.cell.text)
+  ) {
+    return true;
+  }
+  // "Trading Ltd" and "(North) Ltd" are not names by themselves.
+  const isGeneric =
+    lower.distinctiveWords.length === 0 && !/\d/.test(lower.name);
+  if (lower.hasLegalForm && isGeneric) return true;
+  if (upper.hasLegalForm || !haveSameFontSize(upper.cell, lower.cell))
+    return false;
+  if (isGeneric) return lower.hasTradeWord && !lower.cell.text.startsWith('(');
+
+  // A wrapped name fills its first line. A brand above its company does not.
+  return (
+    lower.hasLegalForm &&
+    lower.distinctiveWords.length === 1 &&
+    !upper.distinctiveWords.includes(lower.distinctiveWords[0]) &&
+    upper.name.length + lower.distinctiveWords[0].length >=
+      lower.cell.text.length
+  );
+}
+
+function joinLines(upper: TitleLine, lower: TitleLine): TitleLine {
+  const text = `${upper.cell.text} ${lower.cell.text}`;
+  return parseTitleLine({ ...upper.cell, text });
+}
+
+/** Joins the lines of each name that spans several lines of `paragraph`. */
+export function mergeWrappedNames(paragraph: TitleLine[]): TitleLine[] {
+  const merged: TitleLine[] = [];
+  paragraph.forEach((line, index) => {
+    if (index > 0 && continuesName(paragraph[index - 1], line)) {
+      merged[merged.length - 1] = joinLines(merged[merged.length - 1], line);
+    } else {
+      merged.push(line);
+    }
+  });
+  return merged;
+}
