@@ -7,11 +7,11 @@ const { expo } = require('../app.json');
 const PAPER = expo.android.adaptiveIcon.backgroundColor;
 const TRANSPARENT = '#00000000';
 // Android guarantees only a centered circle of 66/108 of an adaptive icon.
-const SAFE_ZONE_SIZE = 600;
+const ADAPTIVE_LOGO_SIZE = 550;
 
 const ICONS = [
   { name: 'icon.png', size: 1024, logoSize: 940, background: PAPER },
-  { name: 'adaptive-icon.png', size: 1024, logoSize: SAFE_ZONE_SIZE },
+  { name: 'adaptive-icon.png', size: 1024, logoSize: ADAPTIVE_LOGO_SIZE },
   { name: 'splash.png', size: 1024, logoSize: 1024 },
   { name: 'favicon.png', size: 64, logoSize: 64, background: PAPER },
 ];

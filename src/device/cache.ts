@@ -11,7 +11,6 @@ const DISPOSABLE_DIRECTORY_NAMES = [
   'DocumentPicker',
   'ImageManipulator',
   'ImagePicker',
-  'WebView',
 ];
 
 // expo-image keeps these open, so only `Image.clearDiskCache` may empty them.

@@ -18,13 +18,15 @@ import { withProviderErrors } from './providerErrors';
 const LOCATION_REDACTION_API_LEVEL = 29;
 const DOCUMENT_MIME_TYPES = { image: 'image/*', pdf: 'application/pdf' };
 
-const behavior: PickerBehavior = {
-  hidesGalleryNames: Platform.OS === 'android',
-  redactsLocation:
-    Platform.OS === 'android' &&
-    Platform.Version >= LOCATION_REDACTION_API_LEVEL,
-  convertsHeicToJpeg: Platform.OS === 'ios',
-};
+function getBehavior(): PickerBehavior {
+  return {
+    hidesGalleryNames: Platform.OS === 'android',
+    redactsLocation:
+      Platform.OS === 'android' &&
+      Platform.Version >= LOCATION_REDACTION_API_LEVEL,
+    convertsHeicToJpeg: Platform.OS === 'ios',
+  };
+}
 
 function getGalleryName({ fileName }: ImagePickerAsset): string | null {
   if (!fileName) return null;
@@ -74,16 +76,18 @@ async function pickDocuments(
 }
 
 async function requestMediaLocationPermission(): Promise<boolean> {
-  if (!behavior.redactsLocation) return true;
+  if (!getBehavior().redactsLocation) return true;
   const status = await PermissionsAndroid.request(
     PermissionsAndroid.PERMISSIONS.ACCESS_MEDIA_LOCATION,
   );
   return status === PermissionsAndroid.RESULTS.GRANTED;
 }
 
-export const filePicker: FilePicker = {
-  behavior,
-  pickGalleryImages: withProviderErrors(pickGalleryImages),
-  pickDocuments: withProviderErrors(pickDocuments),
-  requestMediaLocationPermission,
-};
+export function createFilePicker(): FilePicker {
+  return {
+    behavior: getBehavior(),
+    pickGalleryImages: withProviderErrors(pickGalleryImages),
+    pickDocuments: withProviderErrors(pickDocuments),
+    requestMediaLocationPermission,
+  };
+}

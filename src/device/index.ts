@@ -6,7 +6,7 @@ import type { Services } from '@/services/types';
 
 import { androidOutputStorage } from './androidOutputStorage';
 import { appFiles } from './appFiles';
-import { filePicker } from './filePicker';
+import { createFilePicker } from './filePicker';
 import { imageCodec } from './imageCodec';
 import { iosOutputStorage } from './iosOutputStorage';
 import { operatingSystem } from './operatingSystem';
@@ -19,7 +19,7 @@ import { WebPageView } from './WebPageView';
 export function createDeviceServices(): Services {
   return {
     store: asyncStorageStore,
-    filePicker,
+    filePicker: createFilePicker(),
     sourceReader,
     appFiles,
     outputStorage:

@@ -14,9 +14,14 @@ function convertLine({ text, boundingBox }: TextLine): TextBlock {
   return { text, box: [x, y, width, height] };
 }
 
+/** Defers the library's evaluation from start-up to the first recognition. */
+function loadOcrLibrary(): typeof import('expo-mlkit-ocr') {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('expo-mlkit-ocr');
+}
+
 async function recognize(uri: string): Promise<RecognizedText> {
-  const { recognizeText } = await import('expo-mlkit-ocr');
-  const { text, blocks } = await recognizeText(uri);
+  const { text, blocks } = await loadOcrLibrary().recognizeText(uri);
   // Vision returns the whole page as one block, so lines are the common unit.
   const lines = blocks.flatMap((block) => block.lines);
   return { text, blocks: lines.map(convertLine) };
