@@ -3,7 +3,7 @@ import type { DateOrder } from '@/reading/types';
 import type { TextBlock } from '@/services/types';
 
 import { extractDate } from './date/extractDate';
-import { groupRows } from './layout/groupRows';
+import { createRows } from './layout/createRows';
 import { extractTitle } from './title/extractTitle';
 import { extractTotal } from './total/extractTotal';
 
@@ -15,7 +15,7 @@ export function extractPageFields(
   blocks: TextBlock[],
   dateOrder: DateOrder,
 ): PageFields {
-  const rows = groupRows(blocks);
+  const rows = createRows(blocks);
   return {
     date: extractDate(rows, dateOrder),
     title: extractTitle(rows),

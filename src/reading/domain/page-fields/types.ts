@@ -1,18 +1,14 @@
-/** Coordinates are in pixels, corrected for the skew of the page. */
-export interface PositionedText {
+/** A run of text without a column gap, in pixels corrected for skew. */
+export interface Cell {
   text: string;
-  left: number;
-  right: number;
-  centerY: number;
-  height: number;
-}
-
-/** A run of text without a column gap. */
-export interface Cell extends PositionedText {
   /** The result of `splitWords(text)`. */
   words: string[];
   /** `text` folded and with digits repaired; empty when it has no digit. */
   numericText: string;
+  left: number;
+  right: number;
+  centerY: number;
+  height: number;
 }
 
 /** The cells on one baseline, from left to right. Never empty. */

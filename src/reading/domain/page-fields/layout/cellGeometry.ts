@@ -1,13 +1,10 @@
-import type { Cell, PositionedText, Row } from '../types';
+import type { Cell, Row } from '../types';
 
 /** The largest distance between lines of one paragraph, in text heights. */
 const MAX_LINE_PITCH = 2.6;
 
 /** Negative when the cells are horizontally apart. */
-export function getHorizontalOverlap(
-  first: PositionedText,
-  second: PositionedText,
-): number {
+function getHorizontalOverlap(first: Cell, second: Cell): number {
   return (
     Math.min(first.right, second.right) - Math.max(first.left, second.left)
   );

@@ -34,10 +34,14 @@ const NAME_END_PATTERNS = [
   // A labeled detail.
   /[ (](?:tel|phone|fax|gst|vat|siret|cif|nif|co\.? ?(?:no|reg)|company no|reg\.? no)\b/i,
   // The heading of the next column, when OCR joins both into one line.
-  / (?:tax )?(?:invoice|rechnung|facture|factura)\b/i,
+  /(?<!\b(?:tax|vat|gst|sales|cash|simplified|commercial|(?:pro)?forma|your|ihre|de|la)) (?:tax )?(?:invoice|rechnung|facture|factura)\b/i,
 ];
 
 const LEADING_NOISE_PATTERN = /^(?:#\d+|\d{5,}|[^\p{L}\d(])+/u;
+
+/** Lowercase scraps of a logo or paper edge beside a name in capitals. */
+const STRAY_FRAGMENT_PATTERN =
+  /^(?:[a-z]{1,2}\W{1,3}){1,3}(?=[A-Z]{3})|(?<=[A-Z]{3}) \W{0,2}[a-z]{1,2}\W{0,2}$/g;
 const NAME_CHARACTER_PATTERN = /[\p{L}\d)]/u;
 
 function trimPunctuation(text: string): string {
@@ -71,6 +75,7 @@ export function hasSecondaryLabel(text: string): boolean {
 export function cleanTitle(text: string): string {
   let name = repairLetters(text)
     .replace(LEADING_NOISE_PATTERN, '')
+    .replace(STRAY_FRAGMENT_PATTERN, '')
     .replace(INTRODUCTION_PATTERN, '')
     .replace(SECONDARY_LABEL_PATTERN, '');
   for (const pattern of NAME_END_PATTERNS) {

@@ -19,6 +19,10 @@ import {
 
 const HEADER_ROW_COUNT = 20;
 const FOOTER_ROW_COUNT = 8;
+
+/** In text heights. A till roll holds up to about 48 characters per line. */
+const MAX_RECEIPT_WIDTH = 38;
+
 const TRAILING_PRICE_PATTERN = /(?<![\d.])\d{1,5}[.,]\d\d\D{0,4}$/;
 
 function findTopY(lines: TitleLine[]): number {
@@ -49,8 +53,13 @@ function createContext(lines: TitleLine[], bodyY: number): TitleContext {
     ({ kind, cell }) =>
       kind === 'detail' && cell.centerY > firstNameY + cell.height / 2,
   );
+  const medianHeight = heights[Math.floor((heights.length - 1) / 2)];
+  const pageWidth =
+    Math.max(...cells.map((cell) => cell.right)) -
+    Math.min(...cells.map((cell) => cell.left));
   return {
-    medianHeight: heights[Math.floor((heights.length - 1) / 2)],
+    medianHeight,
+    isWidePage: pageWidth > MAX_RECEIPT_WIDTH * medianHeight,
     firstNameY,
     letterheadEndY: Math.min(findTopY(details), bodyY),
     signatures: cells

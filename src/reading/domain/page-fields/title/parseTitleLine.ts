@@ -140,7 +140,8 @@ export function parseTitleLine(cell: Cell): TitleLine {
   const unqualifiedName = name.replace(/\([^()]*\)?/g, ' ');
   return {
     cell,
-    name,
+    // Drops the label in "Operator: Example Ltd".
+    name: name.slice(name.indexOf(':') + 1).trim(),
     kind: classifyLine(cell, analysis),
     distinctiveWords: listOtherWords(analyzeName(unqualifiedName), [
       'legalForm',

@@ -7,6 +7,8 @@ import type { TitleLine } from './parseTitleLine';
 
 export interface TitleContext {
   medianHeight: number;
+  /** True for a letter or an invoice, and false for a till receipt. */
+  isWidePage: boolean;
   /** The `centerY` of the topmost line that could be a name. */
   firstNameY: number;
   /** The `centerY` of the first address, number or price below that line. */
@@ -16,25 +18,30 @@ export interface TitleContext {
 }
 
 const TITLE_SCORES = {
-  hasLegalForm: 5,
+  hasLegalForm: 9,
   hasTradeWord: 2,
-  isIntroduced: 4,
+  isIntroduced: 3,
   isSubject: 2,
   isFirstName: 3,
   precedesDetails: 1,
   isProminent: 2,
   matchesSignature: 2,
-  isBelowLetterhead: -6,
-  isRecipient: -8,
+  followsAddress: -2,
+  isBelowLetterhead: -10,
+  isRecipient: -12,
   isDocumentType: -4,
   isParenthetical: -3,
-  isSentence: -4,
-  resemblesNoise: -5,
+  isSentence: -8,
+  resemblesNoise: -8,
 };
 
 const MIN_SUPPORTED_SCORE = 4;
 const MIN_PROMINENT_HEIGHT_RATIO = 1.3;
 const MIN_SIGNATURE_LENGTH = 4;
+
+/** The sender's one-line address, printed above the recipient's. */
+const RETURN_ADDRESS_PATTERN =
+  /\p{L}\.?(?:,| [·•|*+.-]) [^\d]{3,40}\d.{0,8}\b\d{5} \p{L}/u;
 
 /** OCR reads a logo as short fragments, symbols or erratic case. */
 export function resemblesNoise({ name }: TitleLine): boolean {
@@ -55,6 +62,30 @@ function matchesSignature(line: TitleLine, context: TitleContext): boolean {
   );
 }
 
+function isFirstName({ cell }: TitleLine, context: TitleContext): boolean {
+  return Math.abs(cell.centerY - context.firstNameY) < cell.height / 2;
+}
+
+function isRecipient(
+  paragraph: TitleLine[],
+  index: number,
+  context: TitleContext,
+): boolean {
+  const followsMarker = paragraph
+    .slice(Math.max(0, index - 2), index)
+    .some(
+      ({ kind, cell }) =>
+        kind === 'recipientLabel' || RETURN_ADDRESS_PATTERN.test(cell.text),
+    );
+  const isSecondAddress =
+    context.isWidePage &&
+    paragraph.slice(index + 1).some(({ kind }) => kind === 'detail') &&
+    !paragraph.some((line) => isFirstName(line, context)) &&
+    !RETURN_ADDRESS_PATTERN.test(paragraph[index].cell.text) &&
+    !matchesSignature(paragraph[index], context);
+  return followsMarker || isSecondAddress;
+}
+
 /** Scores `paragraph[index]` as the title of the page. */
 export function scoreTitleLine(
   paragraph: TitleLine[],
@@ -71,17 +102,18 @@ export function scoreTitleLine(
       hasIntroduction(cell.text) ||
       (previousLine?.name === '' && hasIntroduction(previousLine.cell.text)),
     isSubject: hasSecondaryLabel(cell.text) && !line.hasLegalForm,
-    isFirstName: Math.abs(cell.centerY - context.firstNameY) < cell.height / 2,
+    isFirstName: isFirstName(line, context),
     precedesDetails: paragraph
       .slice(index + 1, index + 3)
       .some(({ kind }) => kind === 'detail'),
     isProminent:
       cell.height >= MIN_PROMINENT_HEIGHT_RATIO * context.medianHeight,
     matchesSignature: matchesSignature(line, context),
-    isBelowLetterhead: cell.centerY > context.letterheadEndY,
-    isRecipient: paragraph
-      .slice(Math.max(0, index - 2), index)
-      .some(({ kind }) => kind === 'recipientLabel'),
+    followsAddress:
+      previousLine?.kind === 'detail' && previousLine.cell.words.length > 1,
+    isBelowLetterhead:
+      cell.centerY > context.letterheadEndY && !hasIntroduction(cell.text),
+    isRecipient: isRecipient(paragraph, index, context),
     isDocumentType: line.kind === 'documentType',
     isParenthetical: /^\(.*\)$/.test(cell.text),
     isSentence: isSentence({ words: line.distinctiveWords }),

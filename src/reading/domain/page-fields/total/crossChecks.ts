@@ -45,7 +45,9 @@ export function findNetPayment(entries: AmountEntry[]): number | undefined {
 }
 
 function getSigns(adjustment: AmountEntry, result: AmountEntry): number[] {
-  if (!adjustment.role) return [0, adjustment.isNegative ? -1 : 1];
+  if (!adjustment.role) {
+    return result.role ? [0, adjustment.isNegative ? -1 : 1] : [0];
+  }
   // An invoice subtracts earlier payments to give the balance due.
   if (isPayment(adjustment.role) && result.role === 'payable') return [0, -1];
   return SIGNS_BY_ROLE[adjustment.role] ?? [0];
@@ -60,9 +62,12 @@ export function findBaseSums(
   index: number,
   cents: number,
 ): number[] {
+  const preceding = getPrecedingEntries(entries, index);
+  if (!preceding.some((entry) => isSum(entry.role))) return [];
+
   const baseSums: number[] = [];
   let unadjustedValues = [cents];
-  for (const entry of getPrecedingEntries(entries, index).reverse()) {
+  for (const entry of preceding.reverse()) {
     if (entry.cents === 0) continue;
     if (!isSum(entry.role)) {
       const signs = getSigns(entry, entries[index]);
@@ -80,12 +85,13 @@ export function findBaseSums(
   return baseSums;
 }
 
-/** Adds the rightmost amount of each row above the first sum. */
+/** Adds the rightmost amount of each row above the first sum or payment. */
 export function sumItemPrices(entries: AmountEntry[]): number {
   let sum = 0;
   for (const [index, entry] of entries.entries()) {
     // The first item can have the column heading "Total" as its label.
     if (isSum(entry.role) && !entry.hasDetachedLabel) return sum;
+    if (isPayment(entry.role)) return sum;
     if (entries[index + 1]?.rowIndex === entry.rowIndex) continue;
     sum +=
       entry.isNegative || entry.role === 'discount'

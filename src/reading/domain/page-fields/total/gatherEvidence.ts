@@ -43,10 +43,8 @@ export function gatherEvidence(entries: AmountEntry[]): Evidence {
     if (isExplicitTotal(role)) {
       evidence.largestTotal = Math.max(evidence.largestTotal, cents);
     }
-    // An amount that was paid may be a total whose label is unreadable.
-    const isPaid =
-      cents === evidence.netPayment || evidence.payments.has(cents);
-    if (isExplicitTotal(role) || role === 'weakTotal' || (!role && isPaid)) {
+    // An amount without a role may be a total whose label is unreadable.
+    if (isExplicitTotal(role) || role === 'weakTotal' || !role) {
       addDerivations(index, cents);
       if (alternativeCents) addDerivations(index, alternativeCents);
     }
