@@ -1,6 +1,6 @@
 import { load } from 'exifreader';
 
-import { hasPrefix } from './bytes';
+import { concatBytes, hasPrefix } from './bytes';
 
 /** Required in JPEG. Some writers also put it in PNG and WebP chunks. */
 export const EXIF_IDENTIFIER = 'Exif\0';
@@ -27,10 +27,17 @@ export type ExifValues = Partial<
   Record<(typeof EXIF_TAG_NAMES)[number], unknown>
 >;
 
-export function parseExifValues(bytes: Uint8Array): ExifValues {
-  const tiffOffset = hasPrefix(bytes, EXIF_IDENTIFIER) ? EXIF_PREFIX_LENGTH : 0;
+function removeExifPrefix(block: Uint8Array): Uint8Array {
+  return hasPrefix(block, EXIF_IDENTIFIER)
+    ? block.subarray(EXIF_PREFIX_LENGTH)
+    : block;
+}
+
+/** Parses the first block. Over 64 KB, a JPEG continues it in the others. */
+export function parseExifValues(blocks: Uint8Array[]): ExifValues {
+  if (blocks.length === 0) return {};
   try {
-    const { exif } = load(bytes.subarray(tiffOffset), {
+    const { exif } = load(concatBytes(blocks.map(removeExifPrefix)), {
       expanded: true,
       includeTags: { exif: [...EXIF_TAG_NAMES] },
     });

@@ -12,8 +12,6 @@ import { readPngContainer } from './readPngContainer';
 import { readWebpContainer } from './readWebpContainer';
 import type { ImageStructure } from './types';
 
-export type { ImageStructure, JpegSegment, JpegStructure } from './types';
-
 export const MAX_IMAGE_MEGAPIXELS = 250;
 
 const PIXELS_PER_MEGAPIXEL = 1_000_000;
@@ -48,10 +46,11 @@ export async function readImageStructure(
   const container = await CONTAINER_READERS[format](reader);
   validateSize(container);
 
-  const exifRange = container.metadataRanges.find(
-    ({ kind }) => kind === 'exif',
+  const exif = parseExifValues(
+    container.metadataRanges
+      .filter(({ kind }) => kind === 'exif')
+      .map(({ bytes }) => bytes),
   );
-  const exif = exifRange ? parseExifValues(exifRange.bytes) : {};
   return {
     ...container,
     sizeBytes: reader.sizeBytes,

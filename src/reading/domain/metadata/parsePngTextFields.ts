@@ -52,7 +52,7 @@ export function parsePngTextFields(
       return parseXmpFields(decodeRawProfile(getText()), knownFields);
     case 'Raw profile type exif':
     case 'Raw profile type APP1':
-      return getExifFields(parseExifValues(decodeRawProfile(getText())));
+      return getExifFields(parseExifValues([decodeRawProfile(getText())]));
     case 'DateTimeOriginal':
       return { ...EMPTY_FIELDS, dateTimeOriginal: parseTimestamp(getText()) };
     case 'CreateDate':

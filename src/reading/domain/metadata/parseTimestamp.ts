@@ -6,8 +6,10 @@ export interface Timestamp {
 
 // Cameras vary the separators and pad with spaces. XMP may omit the time.
 const DATE_PATTERN = /^\s*([1-9]\d{3})[-:/.] ?(\d\d?)[-:/.] ?(\d\d?)(?!\d)/;
+const COMPACT_DATE_PATTERN = /^\s*((?:19|20)\d\d)(\d\d)(\d\d)/;
 const TIME_PATTERN =
-  /^[T: ]+(\d\d?)[-:.] ?(\d\d?)(?:[-:.] ?(\d\d?)(?:\.(\d+))?)?/;
+  /^[T: ]+(\d\d?)[:.] ?(\d\d?)(?:[:.] ?(\d\d?)(?:\.(\d+))?)?/;
+const COMPACT_TIME_PATTERN = /^[T_ ]?(\d\d)-?(\d\d)-?(\d\d)/;
 
 // More digits could round up to a whole second.
 const FRACTION_PATTERN = /^\d{1,9}/;
@@ -32,12 +34,13 @@ export function parseTimestamp(
   text: string,
   subSecondText = '',
 ): Timestamp | null {
-  const dateMatch = DATE_PATTERN.exec(text);
+  const dateMatch = DATE_PATTERN.exec(text) ?? COMPACT_DATE_PATTERN.exec(text);
   if (!dateMatch) return null;
 
   const [dateText, ...dateFields] = dateMatch;
+  const timeText = text.slice(dateText.length);
   const [, hour = '0', minute = '0', second = '0', fraction = subSecondText] =
-    TIME_PATTERN.exec(text.slice(dateText.length)) ?? [];
+    TIME_PATTERN.exec(timeText) ?? COMPACT_TIME_PATTERN.exec(timeText) ?? [];
   const dateTime = `${joinFields(dateFields, '-')}T${joinFields([hour, minute, second], ':')}`;
   if (!isValidDateTime(dateTime)) return null;
 

@@ -15,7 +15,7 @@ import { parseXmpFields } from './parseXmpFields';
 const FIRST_TRANSPOSED_ORIENTATION = 5;
 
 const FIELD_PARSERS = {
-  exif: (bytes: Uint8Array) => getExifFields(parseExifValues(bytes)),
+  exif: (bytes: Uint8Array) => getExifFields(parseExifValues([bytes])),
   xmp: parseXmpFields,
   pngText: parsePngTextFields,
 };
