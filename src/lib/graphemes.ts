@@ -14,7 +14,11 @@ const HANGUL_LEADING = String.raw`[\u1100-\u115f\ua960-\ua97c]`;
 const HANGUL_VOWEL = String.raw`[\u1160-\u11a7\ud7b0-\ud7c6]`;
 const HANGUL_TRAILING = String.raw`[\u11a8-\u11ff\ud7cb-\ud7fb]`;
 const HANGUL_PRECOMPOSED = String.raw`[\uac00-\ud7a3]`;
-const HANGUL_SYLLABLE = `${HANGUL_LEADING}*(?:${HANGUL_VOWEL}+|${HANGUL_PRECOMPOSED})${HANGUL_TRAILING}*|${HANGUL_LEADING}+|${HANGUL_TRAILING}+`;
+// Every 28th precomposed syllable has no trailing consonant.
+const HANGUL_OPEN_SYLLABLES = Array.from({ length: 399 }, (_, index) =>
+  String.fromCharCode(0xac00 + index * 28),
+).join('');
+const HANGUL_SYLLABLE = `${HANGUL_LEADING}*(?:[${HANGUL_OPEN_SYLLABLES}]?${HANGUL_VOWEL}+|${HANGUL_PRECOMPOSED})${HANGUL_TRAILING}*|${HANGUL_LEADING}+|${HANGUL_TRAILING}+`;
 
 const FLAG = String.raw`\p{Regional_Indicator}{2}`;
 const PICTOGRAPH = String.raw`\p{Extended_Pictographic}`;
@@ -26,12 +30,15 @@ const VIRAMA = String.raw`[\u094d\u09cd\u0acd\u0b4d\u0c4d\u0d4d]`;
 const CONJUNCT_MARK = String.raw`(?:(?!${VIRAMA}|\u200c)${EXTEND}|${JOINER})`;
 const CONJUNCT = `${CONSONANT}(?:${CONJUNCT_MARK}*(?:${VIRAMA}${CONJUNCT_MARK}*)+${CONSONANT})*`;
 
-const BASE = `${EMOJI_SEQUENCE}|${FLAG}|${CONJUNCT}|${HANGUL_SYLLABLE}|(?!${CONTROL}).`;
-const CLUSTER = String.raw`\r\n|${PREPEND}*(?:${BASE})(?:${EXTEND}|${JOINER}|${SPACING_MARK})*|.`;
-
 // Latin, Greek, Cyrillic, Arabic and CJK code units that never join each other.
-const INDEPENDENT = String.raw`[\0-\f\x0e-\u02ff\u0370-\u0482\u0620-\u064a\u2010-\u2027\u3000-\u3029\u3041-\u3096\u30a0-\u9fff\uac00-\ud7a3\uff01-\uff9d]`;
+const INDEPENDENT_RANGES = String.raw`\0-\f\x0e-\u02ff\u0370-\u0482\u0620-\u064a\u2010-\u2027\u3000-\u3029\u3041-\u3096\u30a0-\u9fff\uac00-\ud7a3\uff01-\uff9d`;
+const INDEPENDENT = `[${INDEPENDENT_RANGES}]`;
 
+const BASE = `${EMOJI_SEQUENCE}|${FLAG}|${CONJUNCT}|${HANGUL_SYLLABLE}|(?!${CONTROL}).`;
+const CONTINUATION = `${EXTEND}|${JOINER}|${SPACING_MARK}`;
+const CLUSTER = String.raw`\r\n|${PREPEND}*(?:${BASE})(?:${CONTINUATION})*|.`;
+
+const JOINING_CODE_UNIT_PATTERN = new RegExp(`[^${INDEPENDENT_RANGES}]`);
 const CLUSTER_PATTERN = new RegExp(CLUSTER, 'gsu');
 const COMPLEX_CLUSTER_PATTERN = new RegExp(
   `(?!${INDEPENDENT}{2})(?:${CLUSTER})`,
@@ -42,7 +49,8 @@ export function splitGraphemes(text: string): string[] {
   return text.match(CLUSTER_PATTERN) ?? [];
 }
 
-/** Shrinks each cluster to one code unit, to avoid a string per character. */
 export function countGraphemes(text: string): number {
+  if (!JOINING_CODE_UNIT_PATTERN.test(text)) return text.length;
+  // Shrinking each cluster to one code unit avoids a string per character.
   return text.replace(COMPLEX_CLUSTER_PATTERN, '_').length;
 }

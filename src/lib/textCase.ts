@@ -1,52 +1,61 @@
-export type TextCase =
-  'upper' | 'lower' | 'title' | 'sentence' | 'camel' | 'snake' | 'kebab';
+export const TEXT_CASES = [
+  'upper',
+  'lower',
+  'title',
+  'sentence',
+  'camel',
+  'snake',
+  'kebab',
+] as const;
 
-// Each of these captures the character to capitalize and the text after it.
-const WORD_PATTERN = /([\p{L}\p{N}])([\p{L}\p{M}\p{N}'’]*)/gu;
-const SENTENCE_PATTERN =
-  /([\p{L}\p{N}])(.*?(?:[.!?…]["'”’»)\]]*\s|[。！？]|$))/gmu;
-const SPACED_WORD_PATTERN = / (.)(\S*)/gu;
+export type TextCase = (typeof TEXT_CASES)[number];
 
+const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}'’]*/gu;
+const SENTENCE_PATTERN = /[\p{L}\p{N}].*?(?:[.!?…]["'”’»)\]]*\s|[。！？]|$)/gmu;
 const ENGLISH_PRONOUN_PATTERN = /(?<!\S)I(?=[\s'’,.!?]|$)/;
 
-// The last letter of "photo" in "photoName", and of "XML" in "XMLFile".
-const CAMEL_WORD_END_PATTERN =
-  /\p{Ll}\p{M}*(?=\p{Lu})|[\p{Lu}\d]\p{M}*(?=\p{Lu}\p{M}*(?!s\b)\p{Ll})/gu;
-const SEPARATOR_PATTERN = /(?:[\t\p{Zs}\p{P}$+<=>^`|~](?<!['‘’]))+/gu;
-const LINE_EDGE_SPACE_PATTERN = /^ | $/gm;
+// The N of "photoName" and the F of "XMLFile", but not the L of "URLs".
+const CAMEL_INITIAL_PATTERN =
+  /\p{Lu}(?:(?<=\p{Ll}\p{M}*.)|(?<=[\p{Lu}\d]\p{M}*.)(?=\p{M}*(?!s\b)\p{Ll}))/gu;
+const SEPARATOR_PATTERN = /[\t\p{Zs}\p{P}$+<=>^`|~](?<![ '‘’])/gu;
+const EXTRA_SPACE_PATTERN = /^ +| (?= |$)/gm;
 
-function capitalizeMatches(text: string, pattern: RegExp): string {
-  return text.replace(
-    pattern,
-    (_match, initial: string, rest: string) => initial.toUpperCase() + rest,
-  );
+function capitalizeInitial(text: string): string {
+  const initialLength = (text.codePointAt(0) ?? 0) > 0xffff ? 2 : 1;
+  return text.slice(0, initialLength).toUpperCase() + text.slice(initialLength);
 }
 
 function convertToSentenceCase(text: string): string {
-  const lowercaseText = text
+  return text
     .split(ENGLISH_PRONOUN_PATTERN)
     .map((part) => part.toLowerCase())
-    .join('I');
-  return capitalizeMatches(lowercaseText, SENTENCE_PATTERN);
+    .join('I')
+    .replace(SENTENCE_PATTERN, capitalizeInitial);
 }
 
-/** Returns each line as lowercase words with one space between them. */
-function normalizeWords(text: string): string {
+/** Lowercases and splits. Words on either side of a line break stay joined. */
+function splitWords(text: string): string[] {
   return text
-    .replace(CAMEL_WORD_END_PATTERN, '$& ')
+    .replace(CAMEL_INITIAL_PATTERN, ' $&')
     .replace(SEPARATOR_PATTERN, ' ')
-    .replace(LINE_EDGE_SPACE_PATTERN, '')
-    .toLowerCase();
+    .replace(EXTRA_SPACE_PATTERN, '')
+    .toLowerCase()
+    .split(' ');
+}
+
+function convertToCamelCase(text: string): string {
+  const words = splitWords(text);
+  return words[0] + words.slice(1).map(capitalizeInitial).join('');
 }
 
 const CONVERTERS: Record<TextCase, (text: string) => string> = {
   upper: (text) => text.toUpperCase(),
   lower: (text) => text.toLowerCase(),
-  title: (text) => capitalizeMatches(text.toLowerCase(), WORD_PATTERN),
+  title: (text) => text.toLowerCase().replace(WORD_PATTERN, capitalizeInitial),
   sentence: convertToSentenceCase,
-  camel: (text) => capitalizeMatches(normalizeWords(text), SPACED_WORD_PATTERN),
-  snake: (text) => normalizeWords(text).replaceAll(' ', '_'),
-  kebab: (text) => normalizeWords(text).replaceAll(' ', '-'),
+  camel: convertToCamelCase,
+  snake: (text) => splitWords(text).join('_'),
+  kebab: (text) => splitWords(text).join('-'),
 };
 
 export function convertCase(text: string, textCase: TextCase): string {

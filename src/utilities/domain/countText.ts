@@ -16,19 +16,25 @@ const WORD_PATTERN = new RegExp(
   String.raw`[${HAN_AND_KANA}]|[\p{L}\p{N}][^\s${HAN_AND_KANA}${UNSPACED_PUNCTUATION}]*`,
   'gu',
 );
-const SPACE_PATTERN = /\r\n|\s/g;
-const LINE_BREAK_PATTERN = /\r\n|[\n\r\u2028\u2029]/g;
+const SPACE_RUN_PATTERN = /\s+/g;
+const LINE_BREAK_RUN_PATTERN = /[\n\r\u2028\u2029]+/g;
 
-function countMatches(text: string, pattern: RegExp): number {
-  return text.match(pattern)?.length ?? 0;
+function countMatchedCodeUnits(text: string, pattern: RegExp): number {
+  return text.length - text.replace(pattern, '').length;
 }
 
 export function countText(text: string): TextCounts {
+  const normalizedText = text.replaceAll('\r\n', '\n');
   const characterCount = countGraphemes(text);
+  const spaceCount = countMatchedCodeUnits(normalizedText, SPACE_RUN_PATTERN);
+  const lineBreakCount = countMatchedCodeUnits(
+    normalizedText,
+    LINE_BREAK_RUN_PATTERN,
+  );
   return {
-    wordCount: countMatches(text, WORD_PATTERN),
+    wordCount: text.match(WORD_PATTERN)?.length ?? 0,
     characterCount,
-    nonSpaceCharacterCount: characterCount - countMatches(text, SPACE_PATTERN),
-    lineCount: text === '' ? 0 : countMatches(text, LINE_BREAK_PATTERN) + 1,
+    nonSpaceCharacterCount: characterCount - spaceCount,
+    lineCount: text === '' ? 0 : lineBreakCount + 1,
   };
 }

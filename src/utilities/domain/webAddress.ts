@@ -37,6 +37,10 @@ function createInvalidAddressError(address: string): UserFacingError {
 export function parseWebAddress(text: string): string {
   const address = text.trim();
   if (address === '') throw new UserFacingError('Enter a web address.');
+  // URL removes these, which would join two addresses into one host name.
+  if (/[\t\r\n]/.test(address)) {
+    throw new UserFacingError('Enter one address, on one line.');
+  }
 
   const scheme = findScheme(address);
   if (scheme && !WEB_SCHEMES.includes(scheme)) {
