@@ -12,6 +12,8 @@ const LAYOUTS = [
   ['a box per line', { joinsColumns: true }],
   ['a 3° rotation', { rotationDegrees: 3 }],
   ['a -7° rotation', { rotationDegrees: -7 }],
+  ['a 90° rotation', { rotationDegrees: 90 }],
+  ['a -88° rotation', { rotationDegrees: -88 }],
   [
     'a box per line and a 5° rotation',
     { joinsColumns: true, rotationDegrees: 5 },

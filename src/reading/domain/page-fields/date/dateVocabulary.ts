@@ -4,7 +4,7 @@ import { createPhraseMatcher } from '../text/createPhraseMatcher';
 const MONTH_NAMES = [
   'January jan januar janner janvier janv enero ene',
   'February feb februar febr fevrier fevr fev febrero',
-  'March mar marz maerz mrz mars marzo',
+  'March mar marz mars marzo',
   'April apr avril avr abril abr',
   'May mai mayo',
   'June jun juni juin junio',
@@ -16,9 +16,13 @@ const MONTH_NAMES = [
   'December dec dezember dez decembre diciembre dic',
 ];
 
-/** OCR confuses i with l, so both map to one key. */
+/** OCR confuses i with l, and misreads the accented letter of août and März. */
 function getMonthKey(name: string): string {
-  return name.toLowerCase().replace(/l/g, 'i');
+  return name
+    .toLowerCase()
+    .replace(/^ao.?.?t$/, 'aout')
+    .replace(/^m.?.?rz$/, 'marz')
+    .replace(/l/g, 'i');
 }
 
 const MONTH_BY_KEY = new Map(

@@ -16,12 +16,18 @@ function formatLongDate(isoDate: string, dateOrder: DateOrder): string {
 }
 
 function describeInvalidDate(foldedText: string): string {
-  const partCount = (foldedText.match(/\d+|[a-z]+/g) ?? []).filter(
-    (token) => /\d/.test(token) || getMonthNumber(token),
-  ).length;
-  if (partCount === 3) return 'That date isn’t on the calendar.';
+  const numbers: string[] = foldedText.match(/\d+/g) ?? [];
+  const words: string[] = foldedText.match(/[a-z]{3,}/g) ?? [];
+  const hasMonthName = words.some(getMonthNumber);
+  const partCount = numbers.length + Number(hasMonthName);
+  if (numbers.length === 2 && words.length === 1 && !hasMonthName) {
+    return `“${words[0]}” isn’t a month.`;
+  }
   if (partCount === 2) return 'A date needs a day, a month and a year.';
-  return 'That doesn’t look like a date.';
+  if (partCount !== 3) return 'That doesn’t look like a date.';
+  return numbers.some((number) => /^(?:19|20)\d\d$/.test(number))
+    ? 'That date isn’t on the calendar.'
+    : 'Check the day and month, and use a year with four digits.';
 }
 
 /** Rejects 03/04/2026 in every region, and 03.04.2026 in month-first ones. */

@@ -9,9 +9,11 @@ import {
 } from '../../ocr/lineGeometry';
 import { foldText, normalizeText } from '../text/normalizeText';
 import { repairDigits } from '../text/repairDigits';
+import { repairLetters } from '../text/repairLetters';
 import { splitWords } from '../text/splitWords';
 import type { Cell, Row } from '../types';
 import { estimateSlope } from './estimateSlope';
+import { hasVerticalLines, rotateUpright } from './rotateUpright';
 
 /** Longer than any printed line; bounds the cost of each text pattern. */
 const MAX_CELL_LENGTH = 300;
@@ -65,8 +67,11 @@ function createCell(blocks: TextBlock[]): Cell {
 
 /** Returns level rows from top to bottom. A row spans all of the columns. */
 export function createRows(blocks: TextBlock[]): Row[] {
-  const lines = blocks
-    .map(({ text, box }) => ({ text: normalizeText(text), box }))
+  const uprightBlocks = hasVerticalLines(blocks)
+    ? rotateUpright(blocks)
+    : blocks;
+  const lines = uprightBlocks
+    .map(({ text, box }) => ({ text: repairLetters(normalizeText(text)), box }))
     .filter(({ text }) => text !== '');
   const slope = estimateSlope(lines.map(({ box }) => box));
   return groupIntoRows(lines.map((line) => removeSkew(line, slope))).map(

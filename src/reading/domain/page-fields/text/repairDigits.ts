@@ -17,12 +17,17 @@ function isInsideNumber(prefix: string, suffix: string): boolean {
 
 /** Restores digits that OCR read as letters: "23.8o" becomes "23.80". */
 export function repairDigits(foldedText: string): string {
-  return foldedText.replace(LOOKALIKE_RUN_PATTERN, (run, start: number) => {
-    const end = start + run.length;
-    const prefix = foldedText.slice(Math.max(0, start - CONTEXT_LENGTH), start);
-    const suffix = foldedText.slice(end, end + CONTEXT_LENGTH);
-    return isInsideNumber(prefix, suffix)
-      ? [...run].map((letter) => DIGIT_BY_LOOKALIKE[letter]).join('')
-      : run;
-  });
+  return foldedText
+    .replace(/\b[il]er\b/, '1er')
+    .replace(LOOKALIKE_RUN_PATTERN, (run, start: number) => {
+      const end = start + run.length;
+      const prefix = foldedText.slice(
+        Math.max(0, start - CONTEXT_LENGTH),
+        start,
+      );
+      const suffix = foldedText.slice(end, end + CONTEXT_LENGTH);
+      return isInsideNumber(prefix, suffix)
+        ? [...run].map((letter) => DIGIT_BY_LOOKALIKE[letter]).join('')
+        : run;
+    });
 }

@@ -15,6 +15,7 @@ const CORRECTABLE_KEYWORDS = [
   'welcome',
   'summe',
   'gesamt',
+  'ruckgeld',
   'montant',
 ];
 
@@ -41,7 +42,9 @@ function correctKeyword(word: string): string {
 /** Returns the folded words of `text`, without numbers or punctuation. */
 export function splitWords(text: string): string[] {
   const words = foldText(text)
-    .replace(/([a-z])0(?=[a-z])/g, '$1o')
+    // An English OCR model reads ü as ii.
+    .replace(/ii/g, 'u')
+    // Joins initials, so that "s.a." is one word.
     .replace(/\b([a-z])\.(?=[a-z]\b)/g, '$1')
     .match(/tota[1!|]|[a-z]+(?:\d[a-z]+)?/g);
   return words ? words.map(correctKeyword) : [];

@@ -1,3 +1,5 @@
+import { findDates } from '../date/findDates';
+
 const MAX_TITLE_LENGTH = 60;
 
 /** Phrases that precede a name. Each is a pattern source. */
@@ -5,11 +7,13 @@ const INTRODUCTIONS = [
   'welcome to',
   'thanks?(?: you)? for (?:shopping|dining|eating) (?:at|with)(?! us)',
   'thanks?(?: you)? for (?:visiting|choosing)(?! us)',
-  '(?:from|sold by|seller|absender|emisor) ?:',
+  '(?:from|sold by|seller|absender|emisor)(?: ?:|$)',
+  '(?:your )?(?:receipt|invoice) from',
   '(?:herzlich )?willkommen (?:beim?|im|in der|in)',
   'vielen dank für ihren (?:einkauf|besuch) (?:bei|im)',
   'bienvenue (?:chez|[aà]|au|dans votre)',
-  'bienvenid[oa]s? al?',
+  // OCR reads the inverted exclamation mark as i.
+  'i?bienvenid[oa]s? al?',
   'gracias por (?:comprar|su compra|su visita) (?:en|a)',
 ];
 const INTRODUCTION_PATTERN = new RegExp(
@@ -34,7 +38,8 @@ const NAME_END_PATTERNS = [
   // A labeled detail.
   /[ (](?:tel|phone|fax|gst|vat|siret|cif|nif|co\.? ?(?:no|reg)|company no|reg\.? no)\b/i,
   // The heading of the next column, when OCR joins both into one line.
-  /(?<!\b(?:tax|vat|gst|sales|cash|simplified|commercial|(?:pro)?forma|your|ihre|de|la)) (?:tax )?(?:invoice|rechnung|facture|factura)\b/i,
+  /(?<!\b(?:tax|vat|gst|sales|cash|simplified|commercial|(?:pro)?forma|official|payment|your|ihre|de|la)) (?:tax )?(?:invoice|receipt|rechnung|facture|factura)\b/i,
+  / (?:(?:date|datum|fecha) ?:|(?:page|seite|página) \d)/i,
 ];
 
 const LEADING_NOISE_PATTERN = /^(?:#\d+|\d{5,}|[^\p{L}\d(])+/u;
@@ -50,17 +55,16 @@ function trimPunctuation(text: string): string {
   return text.slice(0, end).replace(/^\(([^()]*)\)?$/, '$1');
 }
 
+/** Removes a date from the next column, but not from "Paris, le 2 mai 2026". */
+function removeTrailingDate(text: string): string {
+  const prefix = text.slice(0, findDates(text.toLowerCase())[0]?.start);
+  return /^(?:[\p{Lu}&][^\s\d,:]* ){2,}$/u.test(prefix) ? prefix : text;
+}
+
 function truncateAtWord(text: string): string {
   if (text.length <= MAX_TITLE_LENGTH) return text;
   const spaceIndex = text.lastIndexOf(' ', MAX_TITLE_LENGTH);
   return text.slice(0, spaceIndex > 0 ? spaceIndex : MAX_TITLE_LENGTH);
-}
-
-/** Restores an O that OCR read as zero inside a word. */
-function repairLetters(text: string): string {
-  return text
-    .replace(/(?<=[A-Za-z])0(?=[a-z])/g, 'o')
-    .replace(/(?<=[A-Z])0(?=[A-Z])/g, 'O');
 }
 
 export function hasIntroduction(text: string): boolean {
@@ -73,7 +77,7 @@ export function hasSecondaryLabel(text: string): boolean {
 
 /** Reduces a line to the name in it, which can be empty. Keeps the case. */
 export function cleanTitle(text: string): string {
-  let name = repairLetters(text)
+  let name = removeTrailingDate(text)
     .replace(LEADING_NOISE_PATTERN, '')
     .replace(STRAY_FRAGMENT_PATTERN, '')
     .replace(INTRODUCTION_PATTERN, '')

@@ -1,5 +1,9 @@
 import type { Cell } from '../types';
-import { parseTitleLine, type TitleLine } from './parseTitleLine';
+import {
+  isPlausibleName,
+  parseTitleLine,
+  type TitleLine,
+} from './parseTitleLine';
 
 /** A conjunction or an unclosed parenthesis at the end of a line. */
 const TRAILING_CONNECTOR_PATTERN =
@@ -21,7 +25,8 @@ function haveSameFontSize(first: Cell, second: Cell): boolean {
 }
 
 function continuesName(upper: TitleLine, lower: TitleLine): boolean {
-  if (upper.kind !== 'name' || lower.kind !== 'name') return false;
+  if (!isPlausibleName(upper) || lower.kind !== 'name' || lower.isSentence)
+    return false;
   if (
     TRAILING_CONNECTOR_PATTERN.test(upper.cell.text) ||
     LEADING_CONNECTOR_PATTERN.test(lower.cell.text)
@@ -36,11 +41,12 @@ function continuesName(upper: TitleLine, lower: TitleLine): boolean {
     return false;
   if (isGeneric) return lower.hasTradeWord && !lower.cell.text.startsWith('(');
 
+  if (upper.distinctiveWords.includes(lower.distinctiveWords[0])) return false;
+  if (!lower.hasLegalForm) return upper.isProminent && lower.isProminent;
+
   // A wrapped name fills its first line. A brand above its company does not.
   return (
-    lower.hasLegalForm &&
     lower.distinctiveWords.length === 1 &&
-    !upper.distinctiveWords.includes(lower.distinctiveWords[0]) &&
     upper.name.length + lower.distinctiveWords[0].length >=
       lower.cell.text.length
   );
@@ -48,7 +54,7 @@ function continuesName(upper: TitleLine, lower: TitleLine): boolean {
 
 function joinLines(upper: TitleLine, lower: TitleLine): TitleLine {
   const text = `${upper.cell.text} ${lower.cell.text}`;
-  return parseTitleLine({ ...upper.cell, text });
+  return parseTitleLine({ ...upper.cell, text }, upper.isProminent);
 }
 
 /** Joins the lines of each name that spans several lines of `paragraph`. */

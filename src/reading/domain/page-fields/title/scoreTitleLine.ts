@@ -1,12 +1,11 @@
-import { isSentence } from '../layout/prose';
 import { sumScores } from '../sumScores';
 import type { Candidate } from '../types';
 import { hasIntroduction, hasSecondaryLabel } from './cleanTitle';
 import { convertToTitleCase } from './convertToTitleCase';
+import { isReturnAddress } from './markRecipient';
 import type { TitleLine } from './parseTitleLine';
 
 export interface TitleContext {
-  medianHeight: number;
   /** True for a letter or an invoice, and false for a till receipt. */
   isWidePage: boolean;
   /** The `centerY` of the topmost line that could be a name. */
@@ -24,6 +23,7 @@ const TITLE_SCORES = {
   isSubject: 2,
   isFirstName: 3,
   precedesDetails: 1,
+  precedesCompanyNumber: 3,
   isProminent: 2,
   matchesSignature: 2,
   followsAddress: -2,
@@ -36,20 +36,13 @@ const TITLE_SCORES = {
 };
 
 const MIN_SUPPORTED_SCORE = 4;
-const MIN_PROMINENT_HEIGHT_RATIO = 1.3;
+const MIN_SUPPORTED_LENGTH = 4;
+
 const MIN_SIGNATURE_LENGTH = 4;
 
-/** The sender's one-line address, printed above the recipient's. */
-const RETURN_ADDRESS_PATTERN =
-  /\p{L}\.?(?:,| [·•|*+.-]) [^\d]{3,40}\d.{0,8}\b\d{5} \p{L}/u;
-
-/** OCR reads a logo as short fragments, symbols or erratic case. */
-export function resemblesNoise({ name }: TitleLine): boolean {
-  const hasWord = /\p{Lu}[\p{L}'.&-]{2}|\p{L}{5}/u.test(name);
-  const hasSymbols = /[{}[\]^%;¢§¥£€$]/.test(name);
-  const hasRepeatedLetter = /([a-z])\1\1|[EI]{4}/.test(name);
-  return !hasWord || hasSymbols || hasRepeatedLetter;
-}
+/** A company number, which follows the registered name. */
+const COMPANY_NUMBER_PATTERN =
+  /^\W?(?:(?:co|company|reg)\W{0,2}(?:no|reg)|[a-z]{0,2}\d{5,10}[ -]?[a-z]\b)/i;
 
 function matchesSignature(line: TitleLine, context: TitleContext): boolean {
   const key = line.distinctiveWords.slice(0, 2).join('');
@@ -66,24 +59,19 @@ function isFirstName({ cell }: TitleLine, context: TitleContext): boolean {
   return Math.abs(cell.centerY - context.firstNameY) < cell.height / 2;
 }
 
-function isRecipient(
+/** On a letter, a second address block is the recipient's. */
+function isUnlabeledRecipient(
   paragraph: TitleLine[],
   index: number,
   context: TitleContext,
 ): boolean {
-  const followsMarker = paragraph
-    .slice(Math.max(0, index - 2), index)
-    .some(
-      ({ kind, cell }) =>
-        kind === 'recipientLabel' || RETURN_ADDRESS_PATTERN.test(cell.text),
-    );
-  const isSecondAddress =
+  return (
     context.isWidePage &&
     paragraph.slice(index + 1).some(({ kind }) => kind === 'detail') &&
     !paragraph.some((line) => isFirstName(line, context)) &&
-    !RETURN_ADDRESS_PATTERN.test(paragraph[index].cell.text) &&
-    !matchesSignature(paragraph[index], context);
-  return followsMarker || isSecondAddress;
+    !isReturnAddress(paragraph[index]) &&
+    !matchesSignature(paragraph[index], context)
+  );
 }
 
 /** Scores `paragraph[index]` as the title of the page. */
@@ -106,18 +94,22 @@ export function scoreTitleLine(
     precedesDetails: paragraph
       .slice(index + 1, index + 3)
       .some(({ kind }) => kind === 'detail'),
-    isProminent:
-      cell.height >= MIN_PROMINENT_HEIGHT_RATIO * context.medianHeight,
+    precedesCompanyNumber: COMPANY_NUMBER_PATTERN.test(
+      paragraph[index + 1]?.cell.text ?? '',
+    ),
+    isProminent: line.isProminent,
     matchesSignature: matchesSignature(line, context),
     followsAddress:
       previousLine?.kind === 'detail' && previousLine.cell.words.length > 1,
     isBelowLetterhead:
       cell.centerY > context.letterheadEndY && !hasIntroduction(cell.text),
-    isRecipient: isRecipient(paragraph, index, context),
+    isRecipient:
+      line.kind === 'recipient' ||
+      isUnlabeledRecipient(paragraph, index, context),
     isDocumentType: line.kind === 'documentType',
     isParenthetical: /^\(.*\)$/.test(cell.text),
-    isSentence: isSentence({ words: line.distinctiveWords }),
-    resemblesNoise: resemblesNoise(line),
+    isSentence: line.isSentence,
+    resemblesNoise: line.resemblesNoise,
   };
   const score = sumScores(TITLE_SCORES, features);
   return {
@@ -125,7 +117,10 @@ export function scoreTitleLine(
     score,
     isWellSupported:
       score >= MIN_SUPPORTED_SCORE &&
+      line.distinctiveWords.length > 0 &&
+      name.length >= MIN_SUPPORTED_LENGTH &&
       !features.resemblesNoise &&
+      !features.isRecipient &&
       !features.isBelowLetterhead,
   };
 }

@@ -59,22 +59,27 @@ export function classifyAmountLabel(words: string[]): AmountRole | undefined {
     (match) => match.category,
   );
   if (categories.length === 0) return undefined;
-  const has = (category: Category) => categories.includes(category);
+  const hasLabel = (category: Category) => categories.includes(category);
   const findRole = (roles: [Category, AmountRole][]) =>
-    roles.find(([category]) => has(category))?.[1];
+    roles.find(([category]) => hasLabel(category))?.[1];
 
-  if (has('unrelated')) return 'unrelated';
-  if (has('change')) return 'change';
-  if (has('subtotal')) return 'subtotal';
+  if (hasLabel('unrelated')) return 'unrelated';
+  if (hasLabel('change')) return 'change';
+  if (hasLabel('subtotal')) return 'subtotal';
 
   const hasTotal = categories.some(isTotalCategory);
-  if (has('excluding') && (has('total') || has('tax'))) return 'subtotal';
-  if (has('containing') && has('tax')) return 'tax';
+  if (hasLabel('excluding') && (hasLabel('total') || hasLabel('tax')))
+    return 'subtotal';
+  if (hasLabel('containing') && hasLabel('tax')) return 'tax';
 
   // "Total incl. VAT" is a total, and "VAT included in total" is a tax.
   const isTaxFirst = categories[0] === 'tax';
-  if (has('including') && !isTaxFirst && (hasTotal || has('amount'))) {
-    return has('payable') || has('rounding') ? 'payable' : 'total';
+  if (
+    hasLabel('including') &&
+    !isTaxFirst &&
+    (hasTotal || hasLabel('amount'))
+  ) {
+    return hasLabel('payable') || hasLabel('rounding') ? 'payable' : 'total';
   }
   return hasTotal
     ? (findRole(ROLE_BY_TOTAL_QUALIFIER) ?? 'total')

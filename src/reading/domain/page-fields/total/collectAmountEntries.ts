@@ -55,7 +55,8 @@ function collectRowEntries(rows: Row[], rowIndex: number): AmountEntry[] {
         rowIndex,
         hasDetachedLabel: detachedRole !== undefined,
         isInSentence:
-          isSentence(cell) || LINKING_WORDS.has(words[words.length - 1]),
+          isSentence(cell) ||
+          (words.length > 1 && LINKING_WORDS.has(words[words.length - 1])),
       });
     });
   }

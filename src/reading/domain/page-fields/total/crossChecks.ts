@@ -14,10 +14,11 @@ const SIGNS_BY_ROLE: Partial<Record<AmountRole, number[]>> = {
   rounding: [0, 1, -1],
 };
 
-export function isRoundingOf(roundedCents: number, cents: number): boolean {
+/** Whether `cents` is `exactCents`, possibly rounded to a cash amount. */
+function isEqualOrRounded(cents: number, exactCents: number): boolean {
+  const isCashAmount = cents % CASH_ROUNDING_STEP_CENTS === 0;
   return (
-    roundedCents % CASH_ROUNDING_STEP_CENTS === 0 &&
-    Math.abs(roundedCents - cents) < CASH_ROUNDING_STEP_CENTS
+    Math.abs(cents - exactCents) < (isCashAmount ? CASH_ROUNDING_STEP_CENTS : 1)
   );
 }
 
@@ -31,17 +32,21 @@ export function findNetPayment(entries: AmountEntry[]): number | undefined {
   if (changeIndex < 0) return undefined;
   const changeCents = entries[changeIndex].cents;
   const preceding = getPrecedingEntries(entries, changeIndex).reverse();
-  const differences = preceding
-    // Any label directly above the change, such as "Total paid", is a payment.
-    .filter(
-      (entry, index) =>
-        isPayment(entry.role) || (index === 0 && changeCents > 0),
-    )
-    .map((entry) => entry.cents - changeCents)
-    .filter((cents) => cents > 0);
-  const isPrintedSum = (cents: number) =>
-    preceding.some((entry) => isSum(entry.role) && entry.cents === cents);
-  return differences.find(isPrintedSum) ?? differences[0];
+  const larger = preceding.filter((entry) => entry.cents > changeCents);
+  const leavesPrintedSum = (payment: AmountEntry) =>
+    preceding.some(
+      (entry) =>
+        entry !== payment &&
+        isSum(entry.role) &&
+        entry.cents === payment.cents - changeCents,
+    );
+  const payments = larger.filter((entry) => isPayment(entry.role));
+  const payment =
+    payments.find(leavesPrintedSum) ??
+    payments[0] ??
+    // A payment whose label is unreadable shows only in the arithmetic.
+    larger.find((entry) => changeCents > 0 && leavesPrintedSum(entry));
+  return payment && payment.cents - changeCents;
 }
 
 function getSigns(adjustment: AmountEntry, result: AmountEntry): number[] {
@@ -66,18 +71,17 @@ export function findBaseSums(
   if (!preceding.some((entry) => isSum(entry.role))) return [];
 
   const baseSums: number[] = [];
-  let unadjustedValues = [cents];
+  let adjustmentSums = [0];
   for (const entry of preceding.reverse()) {
     if (entry.cents === 0) continue;
     if (!isSum(entry.role)) {
       const signs = getSigns(entry, entries[index]);
-      unadjustedValues = unadjustedValues.flatMap((value) =>
-        signs.map((sign) => value - sign * entry.cents),
+      adjustmentSums = adjustmentSums.flatMap((sum) =>
+        signs.map((sign) => sum + sign * entry.cents),
       );
     } else if (
       entry.cents !== cents &&
-      (unadjustedValues.includes(entry.cents) ||
-        isRoundingOf(cents, entry.cents))
+      adjustmentSums.some((sum) => isEqualOrRounded(cents, entry.cents + sum))
     ) {
       baseSums.push(entry.cents);
     }

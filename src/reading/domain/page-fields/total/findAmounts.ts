@@ -1,3 +1,5 @@
+import { CURRENCY } from './currency';
+
 interface ParsedAmount {
   /** The absolute value. */
   cents: number;
@@ -23,8 +25,6 @@ interface NumberToken {
 
 const CONTEXT_LENGTH = 8;
 
-const CURRENCY_CODES = 'eur|euros?|usd|gbp|chf|cad|aud|mxn|myr|rm';
-const CURRENCY = `(?:[$€£¥]|(?<![a-z])(?:${CURRENCY_CODES})(?![a-z]))`;
 const CURRENCY_PREFIX_PATTERN = new RegExp(`${CURRENCY} ?$`);
 const CURRENCY_SUFFIX_PATTERN = new RegExp(`^(?:[.,]-| ?${CURRENCY}(?! ?\\d))`);
 const MINUS_PREFIX_PATTERN = new RegExp(`(?<!-)-${CURRENCY}?$`);
@@ -65,12 +65,14 @@ function parseDecimal(token: NumberToken): ParsedAmount | null {
   };
 }
 
-/** "23.8", "23.8 0" or "23 80" at the end of a line. */
+/** "23.8", "23.8 0", "1.23450" or "23 80" at the end of a line. */
 function parseDamagedDecimal(token: NumberToken): ParsedAmount | null {
   const { text, suffix } = token;
   let cents: number | undefined;
   if (/^\d{1,6}[.,]\d$/.test(text) && /^(?: \d)?\W*$/.test(suffix)) {
     cents = parseDigits(text) * 10 + parseDigits(suffix);
+  } else if (/^\d{1,3}[.,]\d{5}$/.test(text)) {
+    cents = parseDigits(text);
   } else if (/^\d\d$/.test(text) && /^\W*$/.test(suffix)) {
     cents = joinDetachedDigits(token);
   }

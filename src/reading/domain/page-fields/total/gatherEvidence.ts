@@ -4,6 +4,8 @@ import { findBaseSums, findNetPayment, sumItemPrices } from './crossChecks';
 
 /** What the page's arithmetic says about its amounts. Values are in cents. */
 export interface Evidence {
+  amountCount: number;
+  /** The money tendered minus the change. */
   netPayment: number | undefined;
   itemSum: number;
   largestTotal: number;
@@ -18,6 +20,7 @@ export interface Evidence {
 
 export function gatherEvidence(entries: AmountEntry[]): Evidence {
   const evidence: Evidence = {
+    amountCount: entries.length,
     netPayment: findNetPayment(entries),
     itemSum: sumItemPrices(entries),
     largestTotal: 0,

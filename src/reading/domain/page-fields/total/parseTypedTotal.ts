@@ -1,18 +1,24 @@
 import type { ParsedFieldValue } from '../types';
+import { CURRENCY } from './currency';
 import { formatCents } from './formatCents';
 
 const MAX_INTEGER_DIGIT_COUNT = 12;
 
-/** A sign with an optional country ("us$"), a code or a currency's name. */
-const CURRENCY = String.raw`(?:[a-z]{0,2}\p{Sc}|euros?|dollars?|pounds?|[a-z]{2,3}(?:\.(?!\d))?)`;
-const CURRENCY_PATTERN = new RegExp(`^${CURRENCY} ?| ?${CURRENCY}$`, 'gu');
+/** A dollar sign can have a country, as in "us$". */
+const CURRENCY_AFFIX = String.raw`(?:[a-z]{1,2}\$|${CURRENCY})`;
+const CURRENCY_AFFIX_PATTERN = new RegExp(
+  `^${CURRENCY_AFFIX} ?| ?${CURRENCY_AFFIX}$`,
+  'g',
+);
 
 /** Groups of two digits cover the Indian style, 1,23,456. */
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,' ])(?:\d{2,3}\1)*\d{3}$/;
 
 export function parseTypedTotal(foldedText: string): ParsedFieldValue {
   const text = foldedText
-    .replace(CURRENCY_PATTERN, '')
+    .replace(CURRENCY_AFFIX_PATTERN, '')
+    // French writes 23.80 as "23€80".
+    .replace(/(?<=\d)€(?=\d\d$)/, '.')
     .replace(/ ?([.,]) ?/g, '$1')
     // "12,-" and "12." are whole amounts.
     .replace(/[.,]-{0,2}$/, '');

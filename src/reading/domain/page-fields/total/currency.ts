@@ -1,0 +1,5 @@
+const CURRENCY_NAMES = `eur euros? usd dollars? gbp pounds? chf cad aud nzd mxn
+  myr rm sgd inr sek nok dkk pln czk`.split(/\s+/);
+
+/** A pattern source for a currency sign, code or name in folded text. */
+export const CURRENCY = `(?:[$€£¥₹]|(?<![a-z])(?:${CURRENCY_NAMES.join('|')})(?![a-z]))`;

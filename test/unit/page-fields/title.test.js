@@ -1,0 +1,130 @@
+import { extractPageFields } from '@/reading/domain/page-fields/extractPageFields';
+
+import { layOutPage } from './layOutPage';
+
+const RECEIPT_BODY = [
+  '418 Alder Street',
+  'Portland, OR 97205',
+  '03/14/2026',
+  'Bread 3.80',
+  'Total 3.80',
+];
+
+function extractTitle(headerLines) {
+  const text = [...headerLines, ...RECEIPT_BODY].join('\n');
+  return extractPageFields(layOutPage(text), 'monthFirst').title;
+}
+
+test.each([
+  ['CORNER BAKERY', 'Corner Bakery'],
+  ["THE BAKER'S DOZEN", "The Baker's Dozen"],
+  ['L’ÉPICERIE DE LA GARE', "L'Épicerie de la Gare"],
+  ['MCTHISTLE BBQ LLC', 'McThistle BBQ LLC'],
+  ['NORDLICHT GMBH & CO. KG', 'Nordlicht GmbH & Co. KG'],
+  ['5TH AVENUE DELI', '5th Avenue Deli'],
+  ['WASH-AND-GO', 'Wash-And-Go'],
+  ['eBloom Florist', 'eBloom Florist'],
+  ['Route 66 Diner', 'Route 66 Diner'],
+  ['TOTAL FITNESS CLUB', 'Total Fitness Club'],
+  ['C O R N E R', 'Corner'],
+])('spells "%s" as "%s"', (line, expected) => {
+  expect(extractTitle([line])).toMatchObject({
+    value: expected,
+    isConfident: true,
+  });
+});
+
+test.each([
+  'Welcome to Corner Bakery!',
+  'Bienvenue chez Corner Bakery',
+  '*** CORNER BAKERY ***',
+  'CORNER BAKERY (123456-X)',
+  'CORNER BAKERY #0417',
+  'Corner Bakery Tel 555-0142',
+  'Corner Bakery · 418 Alder Street',
+  'Corner Bakery, 418 Alder Street',
+  'Corner Bakery INVOICE',
+  'Corner Bakery RECEIPT',
+  'Corner Bakery Date: 03/14/2026',
+  'Corner Bakery Page 1 of 2',
+  'Receipt from Corner Bakery',
+  'Corner Bakery March 14, 2026',
+  'C0RNER BAKERY',
+  'ey, CORNER BAKERY i',
+])('reduces "%s" to the name', (line) => {
+  expect(extractTitle([line]).value).toBe('Corner Bakery');
+});
+
+test.each([
+  '^TAX INVOICE',
+  'Customer Copy',
+  '^~ ee \\\\',
+  '^Wl A',
+  '3180404',
+  'Thank you for your visit',
+  'Welcome to our store',
+  'Order 57',
+  'Page 1 of 2',
+  '14 March 2026',
+  'www.example.com',
+  'Tell us how we did and enter to win a gift card',
+  'Give us feedback today',
+])('skips "%s" above the name', (line) => {
+  expect(extractTitle([line, 'Larkspur']).value).toBe('Larkspur');
+});
+
+test.each([
+  [['THISTLE &', 'THYME'], 'Thistle & Thyme'],
+  [['HARROWGATE JOINERY', 'LTD'], 'Harrowgate Joinery Ltd'],
+  [['BLUESTEM', '(NORTH) LTD'], 'Bluestem (North) Ltd'],
+  [['QUARRY HILL', 'HARDWARE STORE'], 'Quarry Hill Hardware Store'],
+  [['^THE COPPER', '^SKILLET'], 'The Copper Skillet'],
+])('joins the wrapped name %j', (lines, expected) => {
+  expect(extractTitle(lines).value).toBe(expected);
+});
+
+test('offers the brand when it prefers the registered name', () => {
+  expect(
+    extractTitle(['SUNNY SIDE', 'MARLOW VALE CATERING LTD']).candidates,
+  ).toEqual(['Marlow Vale Catering Ltd', 'Sunny Side']);
+});
+
+test.each([
+  ['below', ['Bluestem Design', 'Bill to:', 'Quarry Hill Dental Inc.']],
+  [
+    'above',
+    [
+      'Bill to:',
+      'Quarry Hill Dental Inc.',
+      '9 Elm Court',
+      '',
+      '',
+      'Bluestem Design',
+    ],
+  ],
+  [
+    'beside',
+    [
+      'Bill to                   From',
+      'Quarry Hill Dental Inc.   Bluestem Design',
+    ],
+  ],
+])('skips a recipient %s the sender', (_, lines) => {
+  expect(extractTitle(lines).value).toBe('Bluestem Design');
+});
+
+test.each([
+  ['a document type', ['^INVOICE']],
+  ['logo noise', ['^Wl {e']],
+  ['a trade without a name', ['RESTAURANT']],
+  ['two names side by side', ['Bluestem Design     Quarry Hill']],
+])('%s gives a doubtful title', (_, lines) => {
+  expect(extractTitle(lines)).toMatchObject({
+    value: expect.any(String),
+    isConfident: false,
+  });
+});
+
+test('takes neither the address nor an item for a missing name', () => {
+  expect(extractTitle([]).value).toBeNull();
+});
