@@ -1,24 +1,86 @@
-import type { PSM, Worker } from 'tesseract.js';
+import type { Bbox, Line, Page } from 'tesseract.js';
 
 import type { TextBlock } from '@/services/types';
 
-const MIN_LINE_CONFIDENCE = 40;
+export interface RecognizedWord extends Bbox {
+  text: string;
+  /** 0 to 100. */
+  confidence: number;
+  baselineY: number;
+  lineHeight: number;
+  passIndex: number;
+}
 
-export async function recognizeLines(
-  worker: Worker,
-  uri: string,
-): Promise<TextBlock[]> {
-  await worker.setParameters({ tessedit_pageseg_mode: '3' as PSM });
-  const { data } = await worker.recognize(uri, {}, { blocks: true });
-  return (data.blocks ?? [])
+/** From left to right, and never empty. */
+export type WordLine = RecognizedWord[];
+
+// In line heights. The phone engines also end a line at a wide gap.
+const MAX_WORD_GAP = 2;
+
+function listWords(
+  { words, baseline, rowAttributes }: Line,
+  passIndex: number,
+): RecognizedWord[] {
+  const slope =
+    (baseline.y1 - baseline.y0) / Math.max(1, baseline.x1 - baseline.x0);
+  return words
+    .map(({ text, confidence, bbox }) => ({
+      ...bbox,
+      text: text.trim(),
+      confidence,
+      baselineY: baseline.y0 + slope * (bbox.x0 - baseline.x0),
+      lineHeight: rowAttributes.rowHeight,
+      passIndex,
+    }))
+    .filter(({ text }) => text !== '');
+}
+
+function splitAtWideGaps(words: RecognizedWord[]): WordLine[] {
+  const lines: WordLine[] = [];
+  words.forEach((word, index) => {
+    const gap = index === 0 ? Infinity : word.x0 - words[index - 1].x1;
+    if (gap > MAX_WORD_GAP * word.lineHeight) lines.push([word]);
+    else lines[lines.length - 1].push(word);
+  });
+  return lines;
+}
+
+export function listWordLines({ blocks }: Page, passIndex: number): WordLine[] {
+  return (blocks ?? [])
     .flatMap((block) => block.paragraphs)
     .flatMap((paragraph) => paragraph.lines)
-    .filter(
-      (line) =>
-        line.confidence >= MIN_LINE_CONFIDENCE && line.text.trim() !== '',
-    )
-    .map(({ text, bbox: { x0, y0, x1, y1 } }) => ({
-      text: text.trim(),
-      box: [x0, y0, x1 - x0, y1 - y0],
-    }));
+    .flatMap((line) => splitAtWideGaps(listWords(line, passIndex)));
+}
+
+export function joinWords(words: RecognizedWord[]): string {
+  return words.map(({ text }) => text).join(' ');
+}
+
+/** Weighted by word length, and 0 without words. */
+export function getMeanConfidence(words: RecognizedWord[]): number {
+  let weightedSum = 0;
+  let characterCount = 0;
+  for (const { text, confidence } of words) {
+    weightedSum += confidence * text.length;
+    characterCount += text.length;
+  }
+  return weightedSum / Math.max(1, characterCount);
+}
+
+export function convertToTextBlock(line: WordLine): TextBlock {
+  const left = Math.min(...line.map(({ x0 }) => x0));
+  const right = Math.max(...line.map(({ x1 }) => x1));
+  // A word's own box can include specks far above or below the line.
+  const top = Math.min(
+    ...line.map((word) => Math.max(word.y0, word.baselineY - word.lineHeight)),
+  );
+  const bottom = Math.max(
+    ...line.map((word) =>
+      Math.min(word.y1, word.baselineY + word.lineHeight / 3),
+    ),
+  );
+  return {
+    text: joinWords(line),
+    box: [left, top, right - left, Math.max(1, bottom - top)],
+  };
 }

@@ -3,9 +3,9 @@ import type { Worker, WorkerOptions } from 'tesseract.js';
 import { getErrorMessage } from '@/lib/errors';
 import type { TextRecognizer } from '@/services/types';
 
-import { recognizeLines } from './tesseractLines';
+import { type BlurImage, recognizeLines } from './tesseractPasses';
 
-export type TesseractAssetPaths = Partial<
+type TesseractAssetPaths = Partial<
   Pick<WorkerOptions, 'workerPath' | 'corePath' | 'langPath'>
 >;
 
@@ -30,6 +30,7 @@ async function startWorker(assetPaths: TesseractAssetPaths): Promise<Worker> {
 /** Starts its worker on the first call, and again after a failed start. */
 export function createTesseractRecognizer(
   assetPaths: TesseractAssetPaths,
+  blurImage: BlurImage,
 ): TesseractRecognizer {
   let workerPromise: Promise<Worker> | null = null;
 
@@ -44,7 +45,7 @@ export function createTesseractRecognizer(
   return {
     async recognize(uri) {
       try {
-        const blocks = await recognizeLines(await getWorker(), uri);
+        const blocks = await recognizeLines(await getWorker(), uri, blurImage);
         return { text: blocks.map(({ text }) => text).join('\n'), blocks };
       } catch (error) {
         // tesseract.js rejects with strings.

@@ -3,8 +3,10 @@ import type { SkImage, SkShader } from '@shopify/react-native-skia';
 import type { Quad, Size } from '../../types';
 import { computePageSize } from './computePageSize';
 import {
+  composeHomographies,
   computeHomography,
   convertToPixelCorners,
+  getResizeMatrix,
   invertHomography,
 } from './homography';
 import { resizeImage } from './renderShader';
@@ -42,9 +44,9 @@ export async function createWarpShader(
   const sourceToUnitSquare = invertHomography(
     computeHomography(convertToPixelCorners(corners, getImageSize(source))),
   );
-  const rowScales = [outputSize.width, outputSize.height, 1];
-  const sourceToOutput = sourceToUnitSquare.map(
-    (element, index) => element * rowScales[Math.floor(index / 3)],
+  const sourceToOutput = composeHomographies(
+    getResizeMatrix({ width: 1, height: 1 }, outputSize),
+    sourceToUnitSquare,
   );
   return createImageShader(scope, source, sourceToOutput);
 }

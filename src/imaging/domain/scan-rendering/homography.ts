@@ -46,3 +46,24 @@ export function convertToPixelCorners(
 ): Quad {
   return corners.map(([x, y]) => [x * width, y * height]) as Quad;
 }
+
+/** The result applies `inner` first and `outer` second. */
+export function composeHomographies(
+  outer: Homography,
+  inner: Homography,
+): Homography {
+  return [0, 3, 6].flatMap((rowOffset) =>
+    [0, 1, 2].map(
+      (column) =>
+        outer[rowOffset] * inner[column] +
+        outer[rowOffset + 1] * inner[column + 3] +
+        outer[rowOffset + 2] * inner[column + 6],
+    ),
+  );
+}
+
+export function getResizeMatrix(source: Size, target: Size): Homography {
+  const scaleX = target.width / source.width;
+  const scaleY = target.height / source.height;
+  return [scaleX, 0, 0, 0, scaleY, 0, 0, 0, 1];
+}

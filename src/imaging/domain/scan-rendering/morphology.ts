@@ -1,51 +1,55 @@
-import type { BlendMode, SkImage } from '@shopify/react-native-skia';
+// Skia's own morphology filters cannot downsample, and they erode the border
+// of an image because they treat the outside as transparent.
+import type { SkImage } from '@shopify/react-native-skia';
 
-import { yieldToEventLoop } from '@/lib/yieldToEventLoop';
-
-import { renderImage } from '../skiaImages';
-import { getImageSize } from './sizes';
+import { applySksl } from './renderShader';
 import type { SkiaScope } from './skiaScope';
 
-// Values of Skia's BlendMode enum, whose module cannot be loaded in Node.
-const BLEND_MODE_DARKEN: BlendMode = 16;
-const BLEND_MODE_LIGHTEN: BlendMode = 17;
-
-/**
- * Blends shifted copies into the minimum or maximum of a square window.
- * Skia's morphology filters are slower on the CPU and erode the image border.
- */
-async function blendNeighbors(
-  { skia, track }: SkiaScope,
-  image: SkImage,
-  radius: number,
-  blendMode: BlendMode,
-): Promise<SkImage> {
-  const paint = track(skia.Paint());
-  paint.setBlendMode(blendMode);
-  const blendAlongAxis = (source: SkImage, stepX: number, stepY: number) =>
-    track(
-      renderImage(skia, getImageSize(source), (canvas) => {
-        for (let offset = -radius; offset <= radius; offset++) {
-          canvas.drawImage(source, offset * stepX, offset * stepY, paint);
-        }
-      }),
-    );
-  const result = blendAlongAxis(blendAlongAxis(image, 1, 0), 0, 1);
-  await yieldToEventLoop();
-  return result;
+interface SquareWindow {
+  side: number;
+  /** The output is this many times smaller than the input. */
+  stride?: number;
 }
 
-/** Removes dark details up to twice `radius` wide and keeps other edges. */
-export async function applyClosing(
+function reduceWindows(
   scope: SkiaScope,
   image: SkImage,
-  radius: number,
-): Promise<SkImage> {
-  const dilated = await blendNeighbors(
-    scope,
-    image,
-    radius,
-    BLEND_MODE_LIGHTEN,
-  );
-  return blendNeighbors(scope, dilated, radius, BLEND_MODE_DARKEN);
+  reducer: 'min' | 'max',
+  { side, stride = 1 }: SquareWindow,
+): SkImage {
+  const width = Math.ceil(image.width() / stride);
+  const height = Math.ceil(image.height() / stride);
+  const sksl = `
+uniform shader image;
+
+half4 main(float2 position) {
+  float2 scale = float2(${image.width() / width}, ${image.height() / height});
+  float2 origin = floor(position * scale - float(${side}) / 2 + 0.5) + 0.5;
+  half value = image.eval(origin).r;
+  for (int row = 0; row < ${side}; row++) {
+    for (int column = 0; column < ${side}; column++) {
+      value = ${reducer}(value, image.eval(origin + float2(column, row)).r);
+    }
+  }
+  return half4(half3(value), 1);
+}`;
+  return applySksl(scope, sksl, [image], { width, height });
+}
+
+/** The brightest value of each window of a grayscale image. */
+export function dilateImage(
+  scope: SkiaScope,
+  image: SkImage,
+  squareWindow: SquareWindow,
+): SkImage {
+  return reduceWindows(scope, image, 'max', squareWindow);
+}
+
+/** The darkest value of each window of a grayscale image. */
+export function erodeImage(
+  scope: SkiaScope,
+  image: SkImage,
+  squareWindow: SquareWindow,
+): SkImage {
+  return reduceWindows(scope, image, 'min', squareWindow);
 }

@@ -4,11 +4,10 @@ import { yieldToEventLoop } from '@/lib/yieldToEventLoop';
 import type { ImageFile, Services } from '@/services/types';
 
 import type { Quad, Rotation, ScanFilter, Size } from '../../types';
-import { writeTemporaryImage } from '../skiaImages';
+import { decodeImageFile, writeTemporaryImage } from '../skiaImages';
 import { computePageSize } from './computePageSize';
 import { createWarpShader } from './createWarpShader';
 import { estimatePaper, PAPER_SAMPLE_PIXEL_COUNT } from './estimatePaper';
-import { loadOpaqueImage } from './loadOpaqueImage';
 import { renderShader } from './renderShader';
 import { createResizeShader } from './shaders';
 import { getImageSize, scaleSizeToArea } from './sizes';
@@ -45,7 +44,6 @@ type PageShaderFactory = (
 const HIGH_CONTRAST_CURVE: ToneCurve = {
   blackPoint: 0.2,
   whitePoint: 0.92,
-  curvature: 1,
 };
 
 const createGrayscalePageShader: PageShaderFactory = async (
@@ -98,7 +96,7 @@ export function renderScanPage(
   { maxSide, quality }: ScanPageOutput,
 ): Promise<ImageFile> {
   return runInSkiaScope(services.skia, async (scope) => {
-    const photo = scope.track(await loadOpaqueImage(services, page.imageUri));
+    const photo = scope.track(await decodeImageFile(services, page.imageUri));
     await yieldToEventLoop();
     const corners = rotateCornerOrder(page.corners, page.rotation);
     const size = computePageSize(corners, getImageSize(photo), maxSide);

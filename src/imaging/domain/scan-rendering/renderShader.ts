@@ -3,7 +3,9 @@ import type { SkImage, SkShader } from '@shopify/react-native-skia';
 import { yieldToEventLoop } from '@/lib/yieldToEventLoop';
 
 import type { Size } from '../../types';
-import { createResizeShader } from './shaders';
+import { renderImage } from '../skiaImages';
+import { createResizeShader, createRuntimeShader } from './shaders';
+import { getImageSize } from './sizes';
 import type { SkiaScope } from './skiaScope';
 
 // Bounds the duration of one synchronous draw call.
@@ -40,4 +42,24 @@ export function resizeImage(
   size: Size,
 ): Promise<SkImage> {
   return renderShader(scope, createResizeShader(scope, image, size), size);
+}
+
+/**
+ * Runs `sksl` in a single draw call, so it suits only small images. `images`
+ * are its children, each stretched to the size of the first.
+ */
+export function applySksl(
+  scope: SkiaScope,
+  sksl: string,
+  images: SkImage[],
+  outputSize = getImageSize(images[0]),
+): SkImage {
+  const children = images.map((image) =>
+    createResizeShader(scope, image, getImageSize(images[0])),
+  );
+  const paint = scope.track(scope.skia.Paint());
+  paint.setShader(createRuntimeShader(scope, sksl, children));
+  return scope.track(
+    renderImage(scope.skia, outputSize, (canvas) => canvas.drawPaint(paint)),
+  );
 }

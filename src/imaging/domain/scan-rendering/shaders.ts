@@ -7,11 +7,15 @@ import type {
 } from '@shopify/react-native-skia';
 
 import type { Size } from '../../types';
-import type { Homography } from './homography';
+import { getResizeMatrix, type Homography } from './homography';
+import { getImageSize } from './sizes';
 import type { SkiaScope } from './skiaScope';
 
+/** What a shader shows outside its image: the edge pixels, or transparency. */
+type EdgeMode = 'clamp' | 'decal';
+
 // Values of Skia's enums, whose module cannot be loaded in Node.
-export const TILE_MODE_CLAMP: TileMode = 0;
+const TILE_MODES: Record<EdgeMode, TileMode> = { clamp: 0, decal: 3 };
 const FILTER_MODE_LINEAR: FilterMode = 1;
 const MIPMAP_MODE_NEAREST: MipmapMode = 1;
 
@@ -20,11 +24,12 @@ export function createImageShader(
   { skia, track }: SkiaScope,
   image: SkImage,
   imageToOutput: Homography,
+  edgeMode: EdgeMode = 'clamp',
 ): SkShader {
   return track(
     image.makeShaderOptions(
-      TILE_MODE_CLAMP,
-      TILE_MODE_CLAMP,
+      TILE_MODES[edgeMode],
+      TILE_MODES[edgeMode],
       FILTER_MODE_LINEAR,
       MIPMAP_MODE_NEAREST,
       track(skia.Matrix(imageToOutput)),
@@ -38,9 +43,11 @@ export function createResizeShader(
   image: SkImage,
   size: Size,
 ): SkShader {
-  const scaleX = size.width / image.width();
-  const scaleY = size.height / image.height();
-  return createImageShader(scope, image, [scaleX, 0, 0, 0, scaleY, 0, 0, 0, 1]);
+  return createImageShader(
+    scope,
+    image,
+    getResizeMatrix(getImageSize(image), size),
+  );
 }
 
 /** `children` and `uniforms` follow their order of declaration in `sksl`. */

@@ -7,17 +7,28 @@ import type { SkiaScope } from './skiaScope';
 export interface ToneCurve {
   blackPoint: number;
   whitePoint: number;
-  /** From 0 (linear) to 1 (quadratic). Darkens thin and faint strokes. */
-  curvature: number;
 }
 
-const LUMA_WEIGHTS = 'half3(0.299, 0.587, 0.114)';
+// Colors are premultiplied, so adding the transparency composites over white.
+const LUMA_SKSL = `
+half getLuma(half4 color) {
+  return dot(color, half4(0.299, 0.587, 0.114, -1)) + 1;
+}`;
 
 const GRAYSCALE_SKSL = `
 uniform shader page;
+${LUMA_SKSL}
 
 half4 main(float2 position) {
-  return half4(half3(dot(page.eval(position).rgb, ${LUMA_WEIGHTS})), 1);
+  return half4(half3(getLuma(page.eval(position))), 1);
+}`;
+
+const NEGATIVE_SKSL = `
+uniform shader page;
+
+half4 main(float2 position) {
+  half4 color = page.eval(position);
+  return half4(color.a - color.rgb, color.a);
 }`;
 
 const SHADOW_REMOVAL_SKSL = `
@@ -25,13 +36,14 @@ uniform shader page;
 uniform shader paper;
 uniform float blackPoint;
 uniform float whitePoint;
-uniform float curvature;
+${LUMA_SKSL}
 
 half4 main(float2 position) {
-  float luma = dot(page.eval(position).rgb, ${LUMA_WEIGHTS});
+  float luma = getLuma(page.eval(position));
   float reflectance = luma / max(paper.eval(position).r, 0.02);
   float tone = saturate((reflectance - blackPoint) / (whitePoint - blackPoint));
-  return half4(half3(mix(tone, tone * tone, curvature)), 1);
+  // Squaring darkens thin and faint strokes without a jagged threshold.
+  return half4(half3(tone * tone), 1);
 }`;
 
 export function createGrayscaleShader(
@@ -41,17 +53,24 @@ export function createGrayscaleShader(
   return createRuntimeShader(scope, GRAYSCALE_SKSL, [page]);
 }
 
+export function createNegativeShader(
+  scope: SkiaScope,
+  page: SkShader,
+): SkShader {
+  return createRuntimeShader(scope, NEGATIVE_SKSL, [page]);
+}
+
 /** Divides `page` by the brightness of its blank `paper`, in grayscale. */
 export function createShadowRemovalShader(
   scope: SkiaScope,
   page: SkShader,
   paper: SkShader,
-  { blackPoint, whitePoint, curvature }: ToneCurve,
+  { blackPoint, whitePoint }: ToneCurve,
 ): SkShader {
   return createRuntimeShader(
     scope,
     SHADOW_REMOVAL_SKSL,
     [page, paper],
-    [blackPoint, whitePoint, curvature],
+    [blackPoint, whitePoint],
   );
 }

@@ -1,24 +1,33 @@
 import type { Services } from '@/services/types';
 
 import type { RecognizedPage } from '../../types';
+import type { ImageServices } from './loadUprightImage';
+import { orderLines } from './orderLines';
+import { mapBoxToInput } from './pageTransform';
+import { prepareImage } from './prepareImage';
 
-const MAX_SIDE = 3200;
-
+/**
+ * Reads a JPEG, PNG or WebP. Rejects when the file is unreadable or the engine
+ * fails, and resolves with an empty `text` when the image has none.
+ */
 export async function recognizeImage(
-  services: Pick<
-    Services,
-    'imageCodec' | 'skia' | 'sourceReader' | 'appFiles' | 'textRecognizer'
-  >,
+  services: ImageServices & Pick<Services, 'textRecognizer'>,
   uri: string,
 ): Promise<RecognizedPage> {
-  const image = await services.imageCodec.downscaleImage(uri, MAX_SIDE, {
-    format: 'png',
-    quality: 100,
-  });
+  const { uri: preparedUri, transform } = await prepareImage(services, uri);
   try {
-    const result = await services.textRecognizer.recognize(image.uri);
-    return { ...result, width: image.width, height: image.height };
+    const engineResult = await services.textRecognizer.recognize(preparedUri);
+    // Lines are ordered in the prepared image, where rows are level.
+    const { text, blocks } = orderLines(engineResult.blocks);
+    return {
+      ...transform.inputSize,
+      text,
+      blocks: blocks.map((block) => ({
+        ...block,
+        box: mapBoxToInput(block.box, transform),
+      })),
+    };
   } finally {
-    await services.appFiles.deleteTemporaryFile(image.uri);
+    await services.appFiles.deleteTemporaryFile(preparedUri);
   }
 }

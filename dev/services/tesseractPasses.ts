@@ -1,0 +1,88 @@
+import type { ImageLike, PSM, Worker } from 'tesseract.js';
+
+import type { TextBlock } from '@/services/types';
+
+import {
+  convertToTextBlock,
+  getMeanConfidence,
+  listWordLines,
+  type WordLine,
+} from './tesseractLines';
+import { isDocument, removeNoise } from './tesseractNoise';
+import { mergePasses } from './tesseractVoting';
+
+/** Applies a Gaussian blur whose `sigma` is in pixels. */
+export type BlurImage = (uri: string, sigma: number) => Promise<ImageLike>;
+
+// Values of the PSM enum. Importing it would evaluate tesseract.js at start-up.
+const AUTOMATIC_LAYOUT = '3' as PSM;
+const SINGLE_BLOCK = '6' as PSM;
+
+const CLEAN_PROSE_CONFIDENCE = 88;
+const CLEAN_PROSE_WORDS_PER_LINE = 5;
+
+// In line heights. A blur joins the broken strokes of thermal and faded print.
+const BLUR_SIGMAS = [0.035, 0.055, 0.07];
+const DEFAULT_LINE_HEIGHT = 24;
+const MIN_SIGMA = 0.3;
+
+async function runPass(
+  worker: Worker,
+  image: ImageLike,
+  layoutMode: PSM,
+  passIndex: number,
+): Promise<WordLine[]> {
+  // Parameters of one call cannot leak into a concurrent call's pass.
+  const options = {
+    rotateAuto: false,
+    tessedit_pageseg_mode: layoutMode,
+    debug_file: '/dev/null',
+  };
+  const { data } = await worker.recognize(image, options, {
+    text: false,
+    blocks: true,
+  });
+  return listWordLines(data, passIndex);
+}
+
+function isCleanProse(lines: WordLine[]): boolean {
+  const words = lines.flat();
+  return (
+    getMeanConfidence(words) >= CLEAN_PROSE_CONFIDENCE &&
+    words.length >= CLEAN_PROSE_WORDS_PER_LINE * lines.length
+  );
+}
+
+function getMedianLineHeight(lines: WordLine[]): number {
+  const heights = removeNoise(lines)
+    .flat()
+    .map(({ lineHeight }) => lineHeight)
+    .sort((first, second) => first - second);
+  return heights[Math.floor(heights.length / 2)] ?? DEFAULT_LINE_HEIGHT;
+}
+
+/**
+ * Layout analysis finds the columns of prose but skips parts of receipts and
+ * tables, so those are read again as a single block, at several blurs.
+ */
+export async function recognizeLines(
+  worker: Worker,
+  uri: string,
+  blurImage: BlurImage,
+): Promise<TextBlock[]> {
+  const firstPass = await runPass(worker, uri, AUTOMATIC_LAYOUT, 0);
+  const passes = [firstPass];
+  if (!isCleanProse(firstPass)) {
+    const lineHeight = getMedianLineHeight(firstPass);
+    for (const relativeSigma of BLUR_SIGMAS) {
+      const image = await blurImage(
+        uri,
+        Math.max(MIN_SIGMA, relativeSigma * lineHeight),
+      );
+      const lines = await runPass(worker, image, SINGLE_BLOCK, passes.length);
+      if (!isDocument(lines)) break;
+      passes.push(lines);
+    }
+  }
+  return removeNoise(mergePasses(passes)).map(convertToTextBlock);
+}

@@ -1,0 +1,106 @@
+import type { SkImage, SkShader } from '@shopify/react-native-skia';
+
+import {
+  estimatePaper,
+  PAPER_SAMPLE_PIXEL_COUNT,
+} from '@/imaging/domain/scan-rendering/estimatePaper';
+import {
+  composeHomographies,
+  getResizeMatrix,
+} from '@/imaging/domain/scan-rendering/homography';
+import { renderShader } from '@/imaging/domain/scan-rendering/renderShader';
+import {
+  createImageShader,
+  createResizeShader,
+} from '@/imaging/domain/scan-rendering/shaders';
+import {
+  getImageSize,
+  getScaleForArea,
+  scaleSizeToArea,
+} from '@/imaging/domain/scan-rendering/sizes';
+import {
+  runInSkiaScope,
+  type SkiaScope,
+} from '@/imaging/domain/scan-rendering/skiaScope';
+import {
+  createGrayscaleShader,
+  createNegativeShader,
+  createShadowRemovalShader,
+  type ToneCurve,
+} from '@/imaging/domain/scan-rendering/toneShaders';
+import { writeTemporaryImage } from '@/imaging/domain/skiaImages';
+import type { Size } from '@/imaging/types';
+
+import { estimateSkew } from './estimateSkew';
+import { hasLightText } from './hasLightText';
+import { type ImageServices, loadUprightImage } from './loadUprightImage';
+import { createPageTransform, type PageTransform } from './pageTransform';
+
+export interface PreparedImage {
+  /** A temporary file, which the caller deletes. */
+  uri: string;
+  transform: PageTransform;
+}
+
+// Engines need letters about 20 pixels high, so small images are enlarged.
+const MIN_PIXEL_COUNT = 2_000_000;
+const MAX_SCALE = 3;
+
+// Gentler than the high contrast filter: engines use the gray edges of strokes.
+const RECOGNITION_CURVE: ToneCurve = { blackPoint: 0, whitePoint: 0.95 };
+
+function getEnlargement(size: Size): number {
+  return Math.min(
+    Math.max(getScaleForArea(size, MIN_PIXEL_COUNT), 1),
+    MAX_SCALE,
+  );
+}
+
+async function renderPreparedImage(scope: SkiaScope, input: SkImage) {
+  const needsInversion = await hasLightText(scope, input);
+  const correctPolarity = (page: SkShader) =>
+    needsInversion ? createNegativeShader(scope, page) : page;
+
+  const inputSize = getImageSize(input);
+  const sampleSize = scaleSizeToArea(inputSize, PAPER_SAMPLE_PIXEL_COUNT);
+  const sampleShader = createGrayscaleShader(
+    scope,
+    correctPolarity(createResizeShader(scope, input, sampleSize)),
+  );
+  const sample = await renderShader(scope, sampleShader, sampleSize);
+  const paper = await estimatePaper(scope, sample);
+  const transform = createPageTransform(
+    inputSize,
+    await estimateSkew(scope, sample),
+    getEnlargement(inputSize),
+  );
+
+  const { inputToOutput, outputSize } = transform;
+  const paperToOutput = composeHomographies(
+    inputToOutput,
+    getResizeMatrix(getImageSize(paper), inputSize),
+  );
+  const shader = createShadowRemovalShader(
+    scope,
+    correctPolarity(createImageShader(scope, input, inputToOutput, 'decal')),
+    createImageShader(scope, paper, paperToOutput),
+    RECOGNITION_CURVE,
+  );
+  return { image: await renderShader(scope, shader, outputSize), transform };
+}
+
+/** Turns any image into level, dark text on an evenly white background. */
+export function prepareImage(
+  services: ImageServices,
+  uri: string,
+): Promise<PreparedImage> {
+  return runInSkiaScope(services.skia, async (scope) => {
+    const input = scope.track(await loadUprightImage(services, uri));
+    const { image, transform } = await renderPreparedImage(scope, input);
+    const file = await writeTemporaryImage(services, image, {
+      format: 'jpeg',
+      quality: 92,
+    });
+    return { uri: file.uri, transform };
+  });
+}
