@@ -2,7 +2,7 @@ import type { SourceReader } from '@/services/types';
 
 import { passCheckpoint } from './checkpoint';
 
-const CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = 1024 * 1024;
 
 /** Reads in interruptible chunks. Resolves to the filled part of `buffer`. */
 export async function readFileInto(

@@ -88,10 +88,9 @@ export function isExcluded(
   selection: PageSelection,
   object: PDFObject,
 ): boolean {
-  if (!(object instanceof PDFDict) || selection.members.has(object)) {
-    return false;
-  }
-  // A signature covers the bytes of its source file and is invalid in any other.
-  const isSignature = lookupValue(object, 'ByteRange') !== undefined;
-  return isSignature || isDocumentStructure(object);
+  return (
+    object instanceof PDFDict &&
+    !selection.members.has(object) &&
+    isDocumentStructure(object)
+  );
 }

@@ -1,6 +1,6 @@
 import { PDFArray, PDFDict, PDFName, type PDFObject } from 'pdf-lib/cjs';
 
-import { lookupName, lookupValue } from '../parsing/dictEntries';
+import { lookupDict, lookupName, lookupValue } from '../parsing/dictEntries';
 import { resolveDestination } from '../parsing/namedDestinations';
 import { isExcluded, type PageSelection } from './pageSelection';
 
@@ -41,6 +41,11 @@ export function rewriteEntry(
     case '/StructParent':
     case '/StructParents':
       return undefined;
+    // A signature covers the bytes of its source file and is invalid in any other.
+    case '/V':
+      return lookupValue(lookupDict(dict, 'V'), 'ByteRange')
+        ? undefined
+        : value;
     case '/Dest':
       return rewriteDestination(selection, dict.lookup(key));
     case '/D':

@@ -4,9 +4,11 @@ import type {
 } from '@/imaging/domain/image-structure/types';
 import type { ExifOrientation, Size } from '@/imaging/types';
 
+import { hasOnlyScanData } from './hasOnlyScanData';
 import {
   findAdobePayload,
   MARKER_LENGTH,
+  SEGMENT_HEADER_LENGTH,
   stripHeaderMetadata,
 } from './jpegSegments';
 import { readIccProfile } from './readIccProfile';
@@ -23,8 +25,10 @@ export interface EmbeddableJpeg extends Size {
   isInverted: boolean;
 }
 
-// Baseline, extended sequential and progressive, all with Huffman coding.
-const SUPPORTED_FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
+const BASELINE_FRAME = 0xc0;
+const EXTENDED_FRAME = 0xc1;
+const PROGRESSIVE_FRAME = 0xc2;
+const SUPPORTED_FRAMES = [BASELINE_FRAME, EXTENDED_FRAME, PROGRESSIVE_FRAME];
 
 /** Whether PDF readers can decode the image as it is. */
 export function isEmbeddable(
@@ -32,9 +36,19 @@ export function isEmbeddable(
 ): structure is JpegStructure {
   return (
     structure.format === 'jpeg' &&
-    SUPPORTED_FRAME_MARKERS.includes(structure.frameMarker) &&
+    SUPPORTED_FRAMES.includes(structure.frameMarker) &&
     structure.precision === 8 &&
     structure.componentCount !== 2
+  );
+}
+
+/** A sequential scan of all components is the image's only scan. */
+function hasSingleScan(bytes: Uint8Array, structure: JpegStructure): boolean {
+  const { frameMarker, componentCount, segments } = structure;
+  const countOffset =
+    segments[segments.length - 1].offset + SEGMENT_HEADER_LENGTH;
+  return (
+    frameMarker !== PROGRESSIVE_FRAME && bytes[countOffset] === componentCount
   );
 }
 
@@ -47,6 +61,12 @@ export async function extractJpeg(
   const { width, height, orientation, componentCount, segments } = structure;
   const scanHeader = segments[segments.length - 1];
   const scanOffset = scanHeader.offset + scanHeader.length;
+  const isPlain =
+    hasSingleScan(bytes, structure) &&
+    (await hasOnlyScanData(bytes, scanOffset, signal));
+  const scanChunks = isPlain
+    ? [bytes.subarray(scanOffset)]
+    : await stripScanMetadata(bytes, scanOffset, signal);
   return {
     width,
     height,
@@ -58,7 +78,7 @@ export async function extractJpeg(
     chunks: [
       bytes.subarray(0, MARKER_LENGTH),
       ...stripHeaderMetadata(bytes, segments),
-      ...(await stripScanMetadata(bytes, scanOffset, signal)),
+      ...scanChunks,
     ],
   };
 }

@@ -6,14 +6,13 @@ import {
 import {
   END_OF_IMAGE,
   HUFFMAN_TABLE,
-  isRestartMarker,
   MARKER_PREFIX,
   RESTART_INTERVAL,
   START_OF_SCAN,
-  STUFFED_ZERO,
 } from '@/imaging/domain/image-structure/jpegMarkers';
 
 import { passCheckpoint } from '../checkpoint';
+import { findMarkerInRange } from './findMarkerInRange';
 import {
   isMetadataMarker,
   MARKER_LENGTH,
@@ -30,24 +29,6 @@ const SCAN_SEGMENT_MARKERS = [
   RESTART_INTERVAL,
 ];
 const SEARCH_WINDOW_BYTES = 1024 * 1024;
-
-/** The native search skips to each 0xFF, about one byte in 256. */
-function findMarkerInRange(range: Uint8Array, start: number): number {
-  let offset = range.indexOf(MARKER_PREFIX, start);
-  const lastOffset = range.length - 1;
-  while (offset >= 0 && offset < lastOffset) {
-    const marker = range[offset + 1];
-    if (
-      marker !== STUFFED_ZERO &&
-      marker !== MARKER_PREFIX &&
-      !isRestartMarker(marker)
-    ) {
-      return offset;
-    }
-    offset = range.indexOf(MARKER_PREFIX, offset + 1);
-  }
-  return -1;
-}
 
 async function findMarker(
   bytes: Uint8Array,

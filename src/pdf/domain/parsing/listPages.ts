@@ -31,13 +31,16 @@ function inheritAttributes(child: PDFDict, parent: PDFDict): void {
 }
 
 /** Lists the pages in order and sets their inherited attributes on them. */
-export async function listPages(catalog: PDFDict): Promise<PDFDict[]> {
+export async function listPages(
+  catalog: PDFDict,
+  signal?: AbortSignal,
+): Promise<PDFDict[]> {
   const { context } = catalog;
   const pages: PDFDict[] = [];
   const visitedNodes = new Set<PDFDict>();
   const stack = [catalog.lookup(getKeyName('Pages'), PDFDict)];
   for (let node = stack.pop(); node; node = stack.pop()) {
-    await passCheckpoint();
+    await passCheckpoint(signal);
     const defaultType = node.has(getKeyName('Kids')) ? 'Pages' : 'Page';
     const type = lookupName(node, 'Type') ?? defaultType;
     if (type === 'Page') {

@@ -14,12 +14,13 @@ export type NamedDestinations = Map<string, PDFObject | undefined>;
 /** Reads both the catalog's Dests dictionary and its Dests name tree. */
 export async function readNamedDestinations(
   catalog: PDFDict,
+  signal?: AbortSignal,
 ): Promise<NamedDestinations> {
   const { context } = catalog;
   const destinations: NamedDestinations = new Map();
   for (const [name, value] of lookupDict(catalog, 'Dests')?.entries() ?? []) {
     destinations.set(name.decodeText(), context.lookup(value));
-    await passCheckpoint();
+    await passCheckpoint(signal);
   }
   // Iterating a Set visits the nodes added on the way, each of them once.
   const nodes = new Set([lookupDict(lookupDict(catalog, 'Names'), 'Dests')]);
@@ -31,7 +32,7 @@ export async function readNamedDestinations(
       if (isString(name)) {
         destinations.set(name.decodeText(), context.lookup(pairs[index + 1]));
       }
-      await passCheckpoint();
+      await passCheckpoint(signal);
     }
   }
   return destinations;

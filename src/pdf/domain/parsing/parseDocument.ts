@@ -9,23 +9,23 @@ import {
 import { passCheckpoint } from '../checkpoint';
 import { decodeStream } from './decodeStream';
 import { isStreamOfType, lookupDict, lookupNumber } from './dictEntries';
+import { EncryptedPdfError } from './pdfErrors';
 import { scanObjects } from './scanObjects';
 import { skipWhitespace } from './syntax';
 
-export class EncryptedPdfError extends Error {
-  name = 'EncryptedPdfError';
-}
-
 // Writers differ on whether Length counts the line ends around the data.
 const LENGTH_TOLERANCE_BYTES = 4;
-const OBJECTS_PER_TICK = 500;
+const OBJECTS_PER_TICK = 250;
 
-async function expandObjectStream(stream: PDFRawStream): Promise<void> {
+async function expandObjectStream(
+  stream: PDFRawStream,
+  signal?: AbortSignal,
+): Promise<void> {
   const dict = stream.dict.clone();
   dict.delete(PDFName.of('Filter'));
   let objectCount = 0;
   await PDFObjectStreamParser.forStream(
-    PDFRawStream.of(dict, await decodeStream(stream)),
+    PDFRawStream.of(dict, await decodeStream(stream, signal)),
     () => ++objectCount % OBJECTS_PER_TICK === 0,
   ).parseIntoContext();
 }
@@ -48,23 +48,27 @@ function trimStream({ dict, contents }: PDFRawStream): PDFRawStream {
 }
 
 /** Resolves to the catalog, whose `context` holds every object of the file. */
-export async function parseDocument(bytes: Uint8Array): Promise<PDFDict> {
+export async function parseDocument(
+  bytes: Uint8Array,
+  signal?: AbortSignal,
+): Promise<PDFDict> {
   const context = PDFContext.create();
-  const { objects, trailers } = await scanObjects(bytes, context);
+  const { objects, trailers } = await scanObjects(bytes, context, signal);
   if (trailers.some((trailer) => trailer.has(PDFName.of('Encrypt')))) {
     throw new EncryptedPdfError('trailer has an Encrypt entry');
   }
 
   // An incremental update appends objects, so a later definition wins.
   for (const { ref, object } of objects) {
-    if (isStreamOfType(object, 'ObjStm')) await expandObjectStream(object);
+    if (isStreamOfType(object, 'ObjStm'))
+      await expandObjectStream(object, signal);
     else context.assign(ref, object);
-    await passCheckpoint();
+    await passCheckpoint(signal);
   }
   for (const { ref, object } of objects) {
     if (object instanceof PDFRawStream && context.lookup(ref) === object) {
       context.assign(ref, trimStream(object));
-      await passCheckpoint();
+      await passCheckpoint(signal);
     }
   }
 

@@ -18,6 +18,7 @@ import {
 } from './syntax';
 
 const DICT_END_PATTERN = />>\s*$/;
+const MAX_PARSE_ATTEMPTS = 8;
 const SEARCH_WINDOW_BYTES = 1024 * 1024;
 
 /** Returns the offset of the `stream` or `endobj` keyword after a value. */
@@ -40,6 +41,23 @@ function findValueEnd(bytes: Uint8Array, start: number): number {
   }
 }
 
+function parseValue(bytes: Uint8Array, start: number, context: PDFContext) {
+  const valueStart = skipWhitespace(bytes, start);
+  let valueEnd = findValueEnd(bytes, valueStart);
+  if (valueEnd === valueStart) return { value: PDFNull, valueEnd };
+  for (let attemptCount = 1; ; attemptCount++) {
+    try {
+      const range = bytes.subarray(valueStart, valueEnd);
+      const value = PDFObjectParser.forBytes(range, context).parseObject();
+      return { value, valueEnd };
+    } catch (error) {
+      if (attemptCount === MAX_PARSE_ATTEMPTS) throw error;
+      // The keyword may have been text inside a string.
+      valueEnd = findValueEnd(bytes, valueEnd + 1);
+    }
+  }
+}
+
 function findStreamStart(bytes: Uint8Array, keywordOffset: number): number {
   const offset = keywordOffset + 'stream'.length;
   const lineEnd = [' \r\n', ' \n', '\r\n', '\n', '\r'].find((candidate) =>
@@ -48,7 +66,12 @@ function findStreamStart(bytes: Uint8Array, keywordOffset: number): number {
   return offset + (lineEnd?.length ?? 0);
 }
 
-async function findStreamEnd(bytes: Uint8Array, start: number, dict: PDFDict) {
+async function findStreamEnd(
+  bytes: Uint8Array,
+  start: number,
+  dict: PDFDict,
+  signal?: AbortSignal,
+) {
   const length = dict.get(PDFName.Length);
   if (length instanceof PDFNumber && length.asNumber() >= 0) {
     const end = skipWhitespace(bytes, start + length.asNumber());
@@ -59,7 +82,7 @@ async function findStreamEnd(bytes: Uint8Array, start: number, dict: PDFDict) {
     const range = bytes.subarray(0, rangeEnd);
     const end = findKeyword(range, 'endstream', from);
     if (end < range.length) return end;
-    await passCheckpoint();
+    await passCheckpoint(signal);
   }
   throw new Error(`stream has no end: start=${start}`);
 }
@@ -72,17 +95,14 @@ export async function parseObjectAt(
   bytes: Uint8Array,
   start: number,
   context: PDFContext,
+  signal?: AbortSignal,
 ): Promise<{ object: PDFObject; end: number }> {
-  const valueEnd = findValueEnd(bytes, start);
-  const valueBytes = bytes.subarray(skipWhitespace(bytes, start), valueEnd);
-  const value = valueBytes.length
-    ? PDFObjectParser.forBytes(valueBytes, context).parseObject()
-    : PDFNull;
+  const { value, valueEnd } = parseValue(bytes, start, context);
   if (!(value instanceof PDFDict && hasKeywordAt(bytes, 'stream', valueEnd))) {
     return { object: value, end: valueEnd };
   }
   const dataStart = findStreamStart(bytes, valueEnd);
-  const end = await findStreamEnd(bytes, dataStart, value);
+  const end = await findStreamEnd(bytes, dataStart, value, signal);
   const data = bytes.subarray(dataStart, end);
   return { object: PDFRawStream.of(value, data), end };
 }

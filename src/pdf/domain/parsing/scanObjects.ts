@@ -7,8 +7,10 @@ import {
 } from 'pdf-lib/cjs';
 
 import { passCheckpoint } from '../checkpoint';
-import { isStreamOfType } from './dictEntries';
+import { MAX_ORGANIZE_OBJECTS } from '../organizeLimits';
+import { isStreamOfType, lookupNumber } from './dictEntries';
 import { parseObjectAt } from './parseObjectAt';
+import { ObjectLimitError } from './pdfErrors';
 import {
   findKeyword,
   hasKeywordAt,
@@ -37,6 +39,12 @@ function parseTrailers(gap: Uint8Array, context: PDFContext): PDFDict[] {
     : laterTrailers;
 }
 
+function countObjects(object: PDFObject): number {
+  return isStreamOfType(object, 'ObjStm')
+    ? (lookupNumber(object.dict, 'N') ?? 0)
+    : 1;
+}
+
 /**
  * Finds the objects of a file and has pdf-lib parse their values. pdf-lib's
  * document parser would copy every stream, and step through one in JavaScript
@@ -45,8 +53,10 @@ function parseTrailers(gap: Uint8Array, context: PDFContext): PDFDict[] {
 export async function scanObjects(
   bytes: Uint8Array,
   context: PDFContext,
+  signal?: AbortSignal,
 ): Promise<ScannedFile> {
   const file: ScannedFile = { objects: [], trailers: [] };
+  let objectCount = 0;
   let previousEnd = 0;
   let offset = findKeyword(bytes, 'obj', 0);
   while (offset < bytes.length) {
@@ -58,12 +68,21 @@ export async function scanObjects(
       const gap = bytes.subarray(previousEnd, offset);
       file.trailers.push(...parseTrailers(gap, context));
       const ref = PDFRef.of(Number(header[1]), Number(header[2]));
-      const { object, end } = await parseObjectAt(bytes, offset, context);
+      const { object, end } = await parseObjectAt(
+        bytes,
+        offset,
+        context,
+        signal,
+      );
+      objectCount += countObjects(object);
+      if (objectCount > MAX_ORGANIZE_OBJECTS) {
+        throw new ObjectLimitError(`objectCount=${objectCount}`);
+      }
       file.objects.push({ ref, object });
       if (isStreamOfType(object, 'XRef')) file.trailers.push(object.dict);
       previousEnd = offset = end;
     }
-    await passCheckpoint();
+    await passCheckpoint(signal);
     offset = findKeyword(bytes, 'obj', offset);
   }
   if (findKeyword(bytes, '%%EOF', previousEnd) === bytes.length) {

@@ -29,9 +29,20 @@ export type RecognizeText = (uri: string) => Promise<PageText>;
 
 export const TEXT_FONT_NAME = 'Text';
 
-// A skewed line has a tall box. Text of that height would overlap the next
-// line, and readers would take its narrow spaces for letter spacing.
+// Readers split a line into columns when its spaces are wider than the font
+// size, and overlook spaces that are very narrow, as in a skewed line's tall box.
+const MIN_FONT_SIZE_PER_ADVANCE = 1.5;
 const MAX_FONT_SIZE_PER_ADVANCE = 2.4;
+// Taller text would overlap the neighboring lines.
+const MAX_FONT_SIZE_PER_HEIGHT = 1.5;
+
+function computeFontSize(lineHeight: number, advance: number): number {
+  return Math.min(
+    Math.max(lineHeight, advance * MIN_FONT_SIZE_PER_ADVANCE),
+    advance * MAX_FONT_SIZE_PER_ADVANCE,
+    lineHeight * MAX_FONT_SIZE_PER_HEIGHT,
+  );
+}
 
 function mapBoxToPage(
   [x, y, width, height]: BoundingBox,
@@ -59,7 +70,7 @@ function createLineOperators(
   font: InvisibleFont,
 ): PDFOperator[] {
   const advance = area.width / characters.length;
-  const size = Math.min(area.height, advance * MAX_FONT_SIZE_PER_ADVANCE);
+  const size = computeFontSize(area.height, advance);
   const pointsPerUnit = size / UNITS_PER_EM;
   const [fontSize, widthPercent, x, baseline] = roundNumbers([
     size,
