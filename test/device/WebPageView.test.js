@@ -63,6 +63,14 @@ test.each([
   expect(Linking.canOpenURL).not.toHaveBeenCalled();
 });
 
+test('disables the features that bypass the URL check', () => {
+  expect(getNativeProps()).toMatchObject({
+    setSupportMultipleWindows: false,
+    allowsLinkPreview: false,
+    dataDetectorTypes: ['none'],
+  });
+});
+
 test('uses a private session without camera access', () => {
   expect(getNativeProps()).toMatchObject({
     incognito: true,
