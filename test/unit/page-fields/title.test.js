@@ -66,6 +66,9 @@ test.each([
   'Order 57',
   'Page 1 of 2',
   '14 March 2026',
+  'March 14, 2026',
+  'Kassel, den 5. März 2026',
+  'Invoice number 8F21-0007',
   'www.example.com',
   'Tell us how we did and enter to win a gift card',
   'Give us feedback today',
@@ -74,6 +77,7 @@ test.each([
 });
 
 test.each([
+  [['Gasthaus', '^Zum Anker'], 'Gasthaus Zum Anker'],
   [['THISTLE &', 'THYME'], 'Thistle & Thyme'],
   [['HARROWGATE JOINERY', 'LTD'], 'Harrowgate Joinery Ltd'],
   [['BLUESTEM', '(NORTH) LTD'], 'Bluestem (North) Ltd'],
@@ -127,4 +131,20 @@ test.each([
 
 test('takes neither the address nor an item for a missing name', () => {
   expect(extractTitle([]).value).toBeNull();
+});
+
+test('takes the subject of a letter without a letterhead', () => {
+  const blocks = layOutPage(`
+July 1, 2026
+
+Quarry Hill Dental Inc.
+9 Elm Court
+
+Re: Policy renewal
+
+Dear Policyholder,`);
+
+  expect(extractPageFields(blocks, 'monthFirst').title.value).toBe(
+    'Policy renewal',
+  );
 });

@@ -32,6 +32,7 @@ test.each([
   ['Total 45 €', '45.00'],
   ['Summe 45,-', '45.00'],
   ['Total .99', '0.99'],
+  ['Total 37€50', '37.50'],
 ])('reads "%s" as %s', (line, expected) => {
   expect(extractTotal([line]).value).toBe(expected);
 });
@@ -71,6 +72,17 @@ test.each([
     'a total before a discount',
     ['Total 28.80', 'Discount 5.00', 'Total 23.80'],
   ],
+  [
+    'section totals',
+    [
+      'Total excl. VAT 10.00',
+      'VAT 2.00',
+      'Total incl. VAT 12.00',
+      'Total exempt 11.80',
+      'Total 23.80',
+    ],
+  ],
+  ['a share per person', ['Total 23.80', 'Total per person 11.90']],
   ['a total of taxes', ['Total 23.80', 'Total tax 3.80']],
   ['a tax within the total', ['Total 23.80', 'VAT included in total 3.80']],
   ['a total of savings', ['Total 23.80', 'Total savings 31.00']],
@@ -130,4 +142,10 @@ test.each([
     isConfident: false,
     candidates: [],
   });
+});
+
+test('a price list in a letter gives no total', () => {
+  const lines = ['Dear Parents,', 'Lunch £2.50', 'Club £4.00', 'Trip £12.00'];
+
+  expect(extractTotal(lines).value).toBeNull();
 });

@@ -9,8 +9,8 @@ import { type DateMatch, findDates } from './findDates';
 export interface DateMention extends DateMatch {
   /** Higher when the date is more likely the day the document was issued. */
   score: number;
-  /** True when a date label or a time accompanies it. */
-  hasDateContext: boolean;
+  /** False for digits such as 20260314 within an unrelated line. */
+  isPlausible: boolean;
   /** True when the digits could be a product code or a reference number. */
   mayBeCode: boolean;
 }
@@ -78,7 +78,10 @@ export function collectDateMentions(rows: Row[]): DateMention[] {
       return {
         ...date,
         score: sumScores(DATE_SCORES, features),
-        hasDateContext,
+        isPlausible:
+          !features.isLooselyFormatted ||
+          hasDateContext ||
+          prefix + suffix === '',
         mayBeCode:
           features.isInCode ||
           features.isLooselyFormatted ||

@@ -19,7 +19,9 @@ function findProvenOrder(mentions: DateMention[]): DateOrder | undefined {
 }
 
 export function extractDate(rows: Row[], regionOrder: DateOrder): PageField {
-  const mentions = collectDateMentions(rows);
+  const mentions = collectDateMentions(rows).filter(
+    (mention) => mention.isPlausible,
+  );
   const provenOrder = findProvenOrder(mentions);
 
   function createCandidates(mention: DateMention): Candidate[] {
@@ -42,9 +44,5 @@ export function extractDate(rows: Row[], regionOrder: DateOrder): PageField {
     return [preferred, alternative];
   }
 
-  // Unlabeled digits such as 20260314 are more often a serial number.
-  const plausibleMentions = mentions.filter(
-    (mention) => mention.format !== 'loose' || mention.hasDateContext,
-  );
-  return createPageField(plausibleMentions.flatMap(createCandidates));
+  return createPageField(mentions.flatMap(createCandidates));
 }

@@ -16,3 +16,7 @@ export function findSalutationIndex(rows: Row[]): number {
   );
   return rowIndex < 0 ? rows.length : rowIndex;
 }
+
+export function hasSalutation(rows: Row[]): boolean {
+  return findSalutationIndex(rows) < rows.length;
+}

@@ -1,6 +1,5 @@
-import { findDates } from '../date/findDates';
 import { hasCategory } from '../text/createPhraseMatcher';
-import { foldText } from '../text/normalizeText';
+
 import { hasLegalForm, listOtherWords, type NameAnalysis } from './analyzeName';
 import type { TitleCategory } from './titleVocabulary';
 
@@ -26,6 +25,7 @@ const ADDRESS_PATTERNS = [
 ];
 const WEB_ADDRESS_PATTERN = /www\.|https?:|\w@\w{2,30}\.|\.(?:com|org|net)\b/i;
 const REFERENCE_NUMBER_PATTERN = /\d{5}|\d{3}[ .-]\d{3}|(?:\d\d[ .]){4}/;
+const NUMBERED_FIELD_PATTERN = / number \S*\d/i;
 const PRICE_OR_TIME_PATTERN = /\d[.,:]\d\d(?!\d)/;
 
 export function hasWebAddress(text: string): boolean {
@@ -69,7 +69,7 @@ function hasFieldValue(text: string, name: string): boolean {
     name.includes(':') ||
     text.endsWith(':') ||
     PRICE_OR_TIME_PATTERN.test(name) ||
-    findDates(foldText(name)).length > 0
+    NUMBERED_FIELD_PATTERN.test(name)
   );
 }
 

@@ -1,4 +1,5 @@
 import { findDates } from '../date/findDates';
+import { foldText } from '../text/normalizeText';
 
 const MAX_TITLE_LENGTH = 60;
 
@@ -23,7 +24,7 @@ const INTRODUCTION_PATTERN = new RegExp(
 
 /** Precede a subject or an owner, which rank below the sender's own name. */
 const SECONDARY_LABEL_PATTERN =
-  /^(?:(?:subject|re|betreff|objet|asunto) ?:|(?:owned|operated|managed) by ?:?) ?/i;
+  /^(?:(?:subject|re|betreff|objet|asunto) ?:|(?:owned|operated|managed) by ?:?|inh\.) ?/i;
 
 /** Each marks where the name ends and other details begin. */
 const NAME_END_PATTERNS = [
@@ -39,6 +40,7 @@ const NAME_END_PATTERNS = [
   /[ (](?:tel|phone|fax|gst|vat|siret|cif|nif|co\.? ?(?:no|reg)|company no|reg\.? no)\b/i,
   // The heading of the next column, when OCR joins both into one line.
   /(?<!\b(?:tax|vat|gst|sales|cash|simplified|commercial|(?:pro)?forma|official|payment|your|ihre|de|la)) (?:tax )?(?:invoice|receipt|rechnung|facture|factura)\b/i,
+  / (?:(?:account|customer|order) (?:number|no)|(?:bill|ship) to)\b/i,
   / (?:(?:date|datum|fecha) ?:|(?:page|seite|página) \d)/i,
 ];
 
@@ -47,6 +49,7 @@ const LEADING_NOISE_PATTERN = /^(?:#\d+|\d{5,}|[^\p{L}\d(])+/u;
 /** Lowercase scraps of a logo or paper edge beside a name in capitals. */
 const STRAY_FRAGMENT_PATTERN =
   /^(?:[a-z]{1,2}\W{1,3}){1,3}(?=[A-Z]{3})|(?<=[A-Z]{3}) \W{0,2}[a-z]{1,2}\W{0,2}$/g;
+const CAPITALIZED_WORDS_PATTERN = /^(?:[\p{Lu}&(-][^\s,:]* ){2,}$/u;
 const NAME_CHARACTER_PATTERN = /[\p{L}\d)]/u;
 
 function trimPunctuation(text: string): string {
@@ -55,10 +58,14 @@ function trimPunctuation(text: string): string {
   return text.slice(0, end).replace(/^\(([^()]*)\)?$/, '$1');
 }
 
-/** Removes a date from the next column, but not from "Paris, le 2 mai 2026". */
-function removeTrailingDate(text: string): string {
-  const prefix = text.slice(0, findDates(text.toLowerCase())[0]?.start);
-  return /^(?:[\p{Lu}&][^\s\d,:]* ){2,}$/u.test(prefix) ? prefix : text;
+/** Keeps a name before a date. A dateline such as "Paris, le 2 mai 2026" has none. */
+function removeDate(text: string): string {
+  const [date] = findDates(foldText(text));
+  if (!date || date.format === 'loose') return text;
+  const prefix = text.slice(0, date.start);
+  const isName =
+    CAPITALIZED_WORDS_PATTERN.test(prefix) || hasSecondaryLabel(prefix);
+  return isName ? prefix : '';
 }
 
 function truncateAtWord(text: string): string {
@@ -77,7 +84,7 @@ export function hasSecondaryLabel(text: string): boolean {
 
 /** Reduces a line to the name in it, which can be empty. Keeps the case. */
 export function cleanTitle(text: string): string {
-  let name = removeTrailingDate(text)
+  let name = removeDate(text)
     .replace(LEADING_NOISE_PATTERN, '')
     .replace(STRAY_FRAGMENT_PATTERN, '')
     .replace(INTRODUCTION_PATTERN, '')

@@ -52,6 +52,18 @@ function continuesName(upper: TitleLine, lower: TitleLine): boolean {
   );
 }
 
+/** A line such as "Restaurant" above the restaurant's own name. */
+function isTradePrefix(upper: TitleLine, lower: TitleLine): boolean {
+  const isBareTrade = upper.hasTradeWord && upper.cell.words.length === 1;
+  return (
+    isBareTrade &&
+    isPlausibleName(upper) &&
+    isPlausibleName(lower) &&
+    !lower.hasTradeWord &&
+    !lower.hasLegalForm
+  );
+}
+
 function joinLines(upper: TitleLine, lower: TitleLine): TitleLine {
   const text = `${upper.cell.text} ${lower.cell.text}`;
   return parseTitleLine({ ...upper.cell, text }, upper.isProminent);
@@ -61,7 +73,10 @@ function joinLines(upper: TitleLine, lower: TitleLine): TitleLine {
 export function mergeWrappedNames(paragraph: TitleLine[]): TitleLine[] {
   const merged: TitleLine[] = [];
   paragraph.forEach((line, index) => {
-    if (index > 0 && continuesName(paragraph[index - 1], line)) {
+    const isContinuation =
+      (index > 0 && continuesName(paragraph[index - 1], line)) ||
+      (index === 1 && isTradePrefix(paragraph[0], line));
+    if (isContinuation) {
       merged[merged.length - 1] = joinLines(merged[merged.length - 1], line);
     } else {
       merged.push(line);

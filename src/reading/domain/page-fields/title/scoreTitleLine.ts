@@ -2,19 +2,9 @@ import { sumScores } from '../sumScores';
 import type { Candidate } from '../types';
 import { hasIntroduction, hasSecondaryLabel } from './cleanTitle';
 import { convertToTitleCase } from './convertToTitleCase';
+import type { TitleContext } from './createTitleContext';
 import { isReturnAddress } from './markRecipient';
 import type { TitleLine } from './parseTitleLine';
-
-export interface TitleContext {
-  /** True for a letter or an invoice, and false for a till receipt. */
-  isWidePage: boolean;
-  /** The `centerY` of the topmost line that could be a name. */
-  firstNameY: number;
-  /** The `centerY` of the first address, number or price below that line. */
-  letterheadEndY: number;
-  /** The words of each web address and closing line, without separators. */
-  signatures: { centerY: number; letters: string }[];
-}
 
 const TITLE_SCORES = {
   hasLegalForm: 9,
@@ -28,7 +18,7 @@ const TITLE_SCORES = {
   matchesSignature: 2,
   followsAddress: -2,
   isBelowLetterhead: -10,
-  isRecipient: -12,
+  isRecipient: -8,
   isDocumentType: -4,
   isParenthetical: -3,
   isSentence: -8,
@@ -59,16 +49,19 @@ function isFirstName({ cell }: TitleLine, context: TitleContext): boolean {
   return Math.abs(cell.centerY - context.firstNameY) < cell.height / 2;
 }
 
-/** On a letter, a second address block is the recipient's. */
+/** An address below the letterhead or the dateline is the recipient's. */
 function isUnlabeledRecipient(
   paragraph: TitleLine[],
   index: number,
   context: TitleContext,
 ): boolean {
+  const { cell } = paragraph[index];
+  const isSecondBlock =
+    context.isWidePage && !paragraph.some((line) => isFirstName(line, context));
+  const isBelowDateline = cell.centerY - cell.height > context.datelineY;
   return (
-    context.isWidePage &&
+    (isSecondBlock || isBelowDateline) &&
     paragraph.slice(index + 1).some(({ kind }) => kind === 'detail') &&
-    !paragraph.some((line) => isFirstName(line, context)) &&
     !isReturnAddress(paragraph[index]) &&
     !matchesSignature(paragraph[index], context)
   );
@@ -83,13 +76,17 @@ export function scoreTitleLine(
   const line = paragraph[index];
   const { cell, name } = line;
   const previousLine: TitleLine | undefined = paragraph[index - 1];
+  const isRecipient =
+    line.kind === 'recipient' ||
+    isUnlabeledRecipient(paragraph, index, context);
+  const isSubject = hasSecondaryLabel(cell.text) && !line.hasLegalForm;
   const features = {
-    hasLegalForm: line.hasLegalForm,
+    hasLegalForm: line.hasLegalForm && !isRecipient,
     hasTradeWord: line.hasTradeWord || line.hasLegalForm,
     isIntroduced:
       hasIntroduction(cell.text) ||
       (previousLine?.name === '' && hasIntroduction(previousLine.cell.text)),
-    isSubject: hasSecondaryLabel(cell.text) && !line.hasLegalForm,
+    isSubject,
     isFirstName: isFirstName(line, context),
     precedesDetails: paragraph
       .slice(index + 1, index + 3)
@@ -102,10 +99,10 @@ export function scoreTitleLine(
     followsAddress:
       previousLine?.kind === 'detail' && previousLine.cell.words.length > 1,
     isBelowLetterhead:
-      cell.centerY > context.letterheadEndY && !hasIntroduction(cell.text),
-    isRecipient:
-      line.kind === 'recipient' ||
-      isUnlabeledRecipient(paragraph, index, context),
+      cell.centerY > context.letterheadEndY &&
+      !hasIntroduction(cell.text) &&
+      !isSubject,
+    isRecipient,
     isDocumentType: line.kind === 'documentType',
     isParenthetical: /^\(.*\)$/.test(cell.text),
     isSentence: line.isSentence,
@@ -120,7 +117,7 @@ export function scoreTitleLine(
       line.distinctiveWords.length > 0 &&
       name.length >= MIN_SUPPORTED_LENGTH &&
       !features.resemblesNoise &&
-      !features.isRecipient &&
+      !isRecipient &&
       !features.isBelowLetterhead,
   };
 }

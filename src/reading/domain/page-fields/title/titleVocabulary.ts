@@ -48,6 +48,7 @@ export const matchTitlePhrases = createPhraseMatcher({
     gracias, bienvenido, bienvenidos, estimado, estimada, estimados, atentamente`,
   field: `date, time, cashier, server, table, order, page, qty, description,
     total, subtotal, cash, change, amount, price, item, account, number, no, nr, due,
+    payment, method, terms, visa, mastercard, ref, reference, doc, inv, check,
     your, is, take away, takeaway, dine in,
     datum, uhrzeit, kasse, tisch, seite, summe, rechnungsnummer, rechnungsdatum,
     kundennummer, caisse, numéro, fecha, hora, mesa, caja, página, eur`,

@@ -15,7 +15,7 @@ export const matchAmountLabels = createPhraseMatcher({
     summe, gesamt, gesamtsumme, gesamtpreis, insgesamt`,
   amount: `amount, amt, balance, due, purchase, net, nett, fare, payable,
     betrag, montant, somme, importe, monto`,
-  subtotal: `subtotal, sub total, sub ttl, subttl, s total, item total, items total,
+  subtotal: `subtotal, sub total, sub ttl, subttl, item total, items total,
     line total, merchandise total, goods total, taxable,
     zwischensumme, netto, nettobetrag, nettosumme, nettoumsatz, warenwert,
     sous total, ht, hors taxe, hors taxes,
@@ -55,6 +55,7 @@ export const matchAmountLabels = createPhraseMatcher({
   unrelated: `points, point, rewards, suggested, suggestion, suggestions, tip guide,
     previous, forward, remaining, card balance, minimum, if paid after, late,
     year to date, ytd, weight, gallons, liters, litres, hours, kwh,
+    per person, pro person, par personne, por persona,
     punkte, skonto, guthaben, stammkapital, capital, cagnotte, puntos`,
   summary: 'summary, analysis, breakdown, récapitulatif, desglose',
 });

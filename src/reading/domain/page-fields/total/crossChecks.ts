@@ -1,4 +1,9 @@
-import { type AmountRole, isPayment, isSum } from './classifyAmountLabel';
+import {
+  type AmountRole,
+  isExplicitTotal,
+  isPayment,
+  isSum,
+} from './classifyAmountLabel';
 import type { AmountEntry } from './collectAmountEntries';
 
 /** The number of preceding entries that a check considers. */
@@ -53,6 +58,8 @@ function getSigns(adjustment: AmountEntry, result: AmountEntry): number[] {
   if (!adjustment.role) {
     return result.role ? [0, adjustment.isNegative ? -1 : 1] : [0];
   }
+  // Section totals, such as parts and labor, add up.
+  if (isSum(adjustment.role) && isExplicitTotal(result.role)) return [0, 1];
   // An invoice subtracts earlier payments to give the balance due.
   if (isPayment(adjustment.role) && result.role === 'payable') return [0, -1];
   return SIGNS_BY_ROLE[adjustment.role] ?? [0];
@@ -71,20 +78,24 @@ export function findBaseSums(
   if (!preceding.some((entry) => isSum(entry.role))) return [];
 
   const baseSums: number[] = [];
+  const visitedSums = new Set([cents]);
   let adjustmentSums = [0];
   for (const entry of preceding.reverse()) {
     if (entry.cents === 0) continue;
-    if (!isSum(entry.role)) {
-      const signs = getSigns(entry, entries[index]);
-      adjustmentSums = adjustmentSums.flatMap((sum) =>
-        signs.map((sign) => sum + sign * entry.cents),
-      );
-    } else if (
-      entry.cents !== cents &&
-      adjustmentSums.some((sum) => isEqualOrRounded(cents, entry.cents + sum))
-    ) {
-      baseSums.push(entry.cents);
+    if (isSum(entry.role)) {
+      // A sum that is printed twice counts once.
+      if (visitedSums.has(entry.cents)) continue;
+      visitedSums.add(entry.cents);
+      if (
+        adjustmentSums.some((sum) => isEqualOrRounded(cents, entry.cents + sum))
+      ) {
+        baseSums.push(entry.cents);
+      }
     }
+    const signs = getSigns(entry, entries[index]);
+    adjustmentSums = adjustmentSums.flatMap((sum) =>
+      signs.map((sign) => sum + sign * entry.cents),
+    );
   }
   return baseSums;
 }

@@ -1,6 +1,7 @@
 import type { PageField } from '@/naming/pageFieldTypes';
 
 import { createPageField } from '../createPageField';
+import { hasSalutation } from '../layout/prose';
 import type { Row } from '../types';
 import { isExplicitTotal } from './classifyAmountLabel';
 import { type AmountEntry, collectAmountEntries } from './collectAmountEntries';
@@ -19,6 +20,7 @@ const MIN_PRICE_LIST_LENGTH = 3;
 function selectPossibleTotals(
   entries: AmountEntry[],
   evidence: Evidence,
+  isLetter: boolean,
 ): AmountEntry[] {
   const tabular = entries.filter(
     (entry) =>
@@ -29,6 +31,7 @@ function selectPossibleTotals(
     0,
   );
   const mayLackLabel =
+    !isLetter &&
     tabular.length >= MIN_PRICE_LIST_LENGTH &&
     largestUnlabeled > evidence.largestTotal;
   return tabular.filter(({ role, cents }) =>
@@ -48,7 +51,11 @@ function listReadings(entry: AmountEntry): AmountEntry[] {
 export function extractTotal(rows: Row[]): PageField {
   const entries = refineRoles(collectAmountEntries(rows), rows);
   const evidence = gatherEvidence(entries);
-  const candidates = selectPossibleTotals(entries, evidence)
+  const candidates = selectPossibleTotals(
+    entries,
+    evidence,
+    hasSalutation(rows),
+  )
     .flatMap(listReadings)
     .map((entry) => scoreAmount(entry, evidence))
     // Of two equally scored amounts, the lower one on the page is final.

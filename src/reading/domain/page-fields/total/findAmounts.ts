@@ -1,4 +1,4 @@
-import { CURRENCY } from './currency';
+import { CURRENCY, replaceInfixCurrency } from './currency';
 
 interface ParsedAmount {
   /** The absolute value. */
@@ -101,15 +101,16 @@ function parseWholeAmount({
 
 /** Returns the money amounts in `foldedText`, from left to right. */
 export function findAmounts(foldedText: string): AmountMatch[] {
+  const text = replaceInfixCurrency(foldedText);
   const amounts: AmountMatch[] = [];
   let match: RegExpExecArray | null;
-  while ((match = NUMBER_PATTERN.exec(foldedText))) {
+  while ((match = NUMBER_PATTERN.exec(text))) {
     const start = match.index;
     const end = NUMBER_PATTERN.lastIndex;
     const token = {
-      prefix: foldedText.slice(Math.max(0, start - CONTEXT_LENGTH), start),
+      prefix: text.slice(Math.max(0, start - CONTEXT_LENGTH), start),
       text: match[0],
-      suffix: foldedText.slice(end, end + CONTEXT_LENGTH),
+      suffix: text.slice(end, end + CONTEXT_LENGTH),
     };
     const amount =
       parseDecimal(token) ??

@@ -1,5 +1,5 @@
 import type { ParsedFieldValue } from '../types';
-import { CURRENCY } from './currency';
+import { CURRENCY, replaceInfixCurrency } from './currency';
 import { formatCents } from './formatCents';
 
 const MAX_INTEGER_DIGIT_COUNT = 12;
@@ -15,10 +15,9 @@ const CURRENCY_AFFIX_PATTERN = new RegExp(
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,' ])(?:\d{2,3}\1)*\d{3}$/;
 
 export function parseTypedTotal(foldedText: string): ParsedFieldValue {
-  const text = foldedText
+  const text = replaceInfixCurrency(foldedText)
     .replace(CURRENCY_AFFIX_PATTERN, '')
-    // French writes 23.80 as "23€80".
-    .replace(/(?<=\d)€(?=\d\d$)/, '.')
+
     .replace(/ ?([.,]) ?/g, '$1')
     // "12,-" and "12." are whole amounts.
     .replace(/[.,]-{0,2}$/, '');

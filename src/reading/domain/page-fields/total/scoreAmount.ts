@@ -11,7 +11,7 @@ import type { Evidence } from './gatherEvidence';
 
 /** An amount whose role is missing here is never the total. */
 const ROLE_SCORES: Partial<Record<AmountRole, number>> = {
-  payable: 8,
+  payable: 9.5,
   total: 6,
   weakTotal: 3,
   card: 2,
