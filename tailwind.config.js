@@ -21,7 +21,11 @@ function mapValues(object, transform) {
 const spacingSteps = [0.5, 1.5, 2.5, ...Array(81).keys()];
 
 module.exports = {
-  content: [join(__dirname, 'App.tsx'), join(__dirname, 'src/**/*.{ts,tsx}')],
+  content: [
+    join(__dirname, 'App.tsx'),
+    join(__dirname, 'src/**/*.tsx'),
+    join(__dirname, 'src/design-system/tones.ts'),
+  ],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

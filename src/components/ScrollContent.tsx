@@ -3,8 +3,12 @@ import { ScrollView, View } from 'react-native';
 
 export function ScrollContent({ children }: PropsWithChildren) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
-      <View className="gap-4 p-4">{children}</View>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerClassName="grow"
+    >
+      <View className="grow gap-4 p-4">{children}</View>
     </ScrollView>
   );
 }

@@ -11,7 +11,12 @@ export function createQueryClient(appFiles: AppFiles): QueryClient {
   // All data is local, and the default networkMode would pause it offline.
   const queryClient = new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false, staleTime: Infinity },
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: Infinity,
+        refetchOnWindowFocus: false,
+      },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });

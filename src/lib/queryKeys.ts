@@ -1,8 +1,10 @@
 export const queryKeys = {
   history: ['history'],
   presets: ['presets'],
-  setting: (key: string) => ['setting', key],
+  settings: ['settings'],
+  recognizedPage: (identity: unknown[]) => ['recognizedPage', ...identity],
   cacheSize: ['cacheSize'],
+  cacheCleanup: ['cacheCleanup'],
   interruptedWrite: ['interruptedWrite'],
   scanDraft: ['scanDraft'],
   outputDirectory: (settingKey: string) => ['outputDirectory', settingKey],

@@ -4,7 +4,7 @@ import type { KeyValueStore } from '@/services/types';
 
 export type RecordSchema<Value> = v.GenericSchema<unknown, Value>;
 
-function parseRecord<Value>(
+export function parseRecord<Value>(
   json: string,
   schema: RecordSchema<Value>,
 ): Value | null {

@@ -1,5 +1,5 @@
 export * from './domain/settings';
 export { useNamingDefaults } from './hooks/useNamingDefaults';
 export { useSaveSetting } from './hooks/useSaveSetting';
-export { useSetting } from './hooks/useSetting';
+export { useSetting, useSettingsReady } from './hooks/useSetting';
 export type * from './types';

@@ -1,12 +1,12 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 
-export const ToastContext = createContext<((message: string) => void) | null>(
-  null,
-);
+import { useRequiredContext } from '@/lib/useRequiredContext';
+
+type ShowToast = (message: string) => void;
+
+export const ToastContext = createContext<ShowToast | null>(null);
 
 /** Returns the function that shows a short message above the current screen. */
-export function useToast(): (message: string) => void {
-  const showToast = useContext(ToastContext);
-  if (!showToast) throw new Error('useToast requires a ToastProvider');
-  return showToast;
+export function useToast(): ShowToast {
+  return useRequiredContext(ToastContext, 'ToastProvider');
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { createIntegerSchema } from '@/lib/integerSchema';
-import { readRecord, writeRecord } from '@/lib/storedRecords';
+import { parseRecord, writeRecord } from '@/lib/storedRecords';
 import type { KeyValueStore } from '@/services/types';
 
 import type { Setting } from '../types';
@@ -34,11 +34,35 @@ export const HISTORY_ENABLED_SETTING: Setting<boolean> = {
   defaultValue: true,
 };
 
+const KEY_PREFIX = 'setting:';
+
+/** The JSON of every stored setting, by key. */
+export type StoredSettings = Partial<Record<string, string>>;
+
+export async function readStoredSettings(
+  store: KeyValueStore,
+): Promise<StoredSettings> {
+  const entries = await store.list(KEY_PREFIX).catch(() => []);
+  return Object.fromEntries(
+    entries.map(({ key, value }) => [key.slice(KEY_PREFIX.length), value]),
+  );
+}
+
+export function parseSetting<Value>(
+  json: string | null | undefined,
+  { schema, defaultValue }: Setting<Value>,
+): Value {
+  return (json ? parseRecord(json, schema) : null) ?? defaultValue;
+}
+
 export async function readSetting<Value>(
   store: KeyValueStore,
-  { key, schema, defaultValue }: Setting<Value>,
+  setting: Setting<Value>,
 ): Promise<Value> {
-  return (await readRecord(store, `setting:${key}`, schema)) ?? defaultValue;
+  return parseSetting(
+    await store.get(KEY_PREFIX + setting.key).catch(() => null),
+    setting,
+  );
 }
 
 export function writeSetting<Value>(
@@ -46,5 +70,5 @@ export function writeSetting<Value>(
   { key }: Setting<Value>,
   value: Value,
 ): Promise<void> {
-  return writeRecord(store, `setting:${key}`, value);
+  return writeRecord(store, KEY_PREFIX + key, value);
 }

@@ -7,15 +7,8 @@ import {
 import type { NamingDefaults } from '../types';
 import { useSetting } from './useSetting';
 
-/** Undefined while loading. */
-export function useNamingDefaults(): NamingDefaults | undefined {
+export function useNamingDefaults(): NamingDefaults {
   const separator = useSetting(DEFAULT_SEPARATOR_SETTING);
   const padWidth = useSetting(DEFAULT_PAD_WIDTH_SETTING);
-  return useMemo(
-    () =>
-      separator === undefined || padWidth === undefined
-        ? undefined
-        : { separator, padWidth },
-    [separator, padWidth],
-  );
+  return useMemo(() => ({ separator, padWidth }), [separator, padWidth]);
 }

@@ -1,5 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
-
 import { useStoreMutation } from '@/components';
 import { queryKeys } from '@/lib/queryKeys';
 
@@ -7,10 +5,8 @@ import { writeSetting } from '../domain/settings';
 import type { Setting } from '../types';
 
 export function useSaveSetting<Value>(setting: Setting<Value>) {
-  const queryClient = useQueryClient();
-  return useStoreMutation(async (store, value: Value) => {
-    await writeSetting(store, setting, value);
-    // Invalidation would hand the previous value to the next screen that mounts.
-    queryClient.setQueryData(queryKeys.setting(setting.key), value);
-  }).mutate;
+  return useStoreMutation(
+    (store, value: Value) => writeSetting(store, setting, value),
+    queryKeys.settings,
+  ).mutate;
 }

@@ -1,16 +1,28 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { queryKeys } from '@/lib/queryKeys';
-import { useServices } from '@/services';
+import { useServices, type KeyValueStore } from '@/services';
 
-import { readSetting } from '../domain/settings';
+import { parseSetting, readStoredSettings } from '../domain/settings';
 import type { Setting } from '../types';
 
-/** Undefined while loading. */
-export function useSetting<Value>(setting: Setting<Value>): Value | undefined {
-  const { store } = useServices();
-  return useQuery({
-    queryKey: queryKeys.setting(setting.key),
-    queryFn: () => readSetting(store, setting),
-  }).data;
+function getSettingsOptions(store: KeyValueStore) {
+  return queryOptions({
+    queryKey: queryKeys.settings,
+    queryFn: () => readStoredSettings(store),
+  });
+}
+
+/** The app waits for this at start, so no screen sees a setting load. */
+export function useSettingsReady(): boolean {
+  return useQuery(getSettingsOptions(useServices().store)).isFetched;
+}
+
+export function useSetting<Value>(setting: Setting<Value>): Value {
+  const { data: json } = useQuery({
+    ...getSettingsOptions(useServices().store),
+    select: (settings) => settings[setting.key],
+  });
+  return useMemo(() => parseSetting(json, setting), [json, setting]);
 }

@@ -1,0 +1,11 @@
+export { BatchPicker } from './components/BatchPicker';
+export { ImageSourceButtons } from './components/ImageSourceButtons';
+export { RejectionNotice } from './components/RejectionNotice';
+export { sumSizeBytes } from './domain/addPickedImages';
+export { BATCH_LIMITS } from './domain/limits';
+export { openPickedPdf } from './domain/openPickedPdf';
+export { createRejection } from './domain/rejections';
+export { useImageRelease, usePdfRelease } from './hooks/useFileRelease';
+export { useImagePicker } from './hooks/useImagePicker';
+export { usePdfPicker } from './hooks/usePdfPicker';
+export type * from './types';

@@ -1,0 +1,6 @@
+export { detectLanguage } from './domain/ocr/detectLanguage';
+export { extractPageFields } from './domain/page-fields/extractPageFields';
+export { parseTypedFieldValue } from './domain/page-fields/parseTypedFieldValue';
+export { useDateOrder } from './hooks/useDateOrder';
+export { useRecognizer } from './hooks/useRecognizer';
+export type * from './types';

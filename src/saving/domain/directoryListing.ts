@@ -1,0 +1,31 @@
+import { formatInteger } from '@/lib/format';
+import { getComparisonKey } from '@/naming/domain/fileNames';
+import type { DirectoryListing } from '@/naming/types';
+import type { OutputDirectory, OutputStorage } from '@/services/types';
+
+export async function readDirectoryListing(
+  outputStorage: OutputStorage,
+  directory: OutputDirectory,
+): Promise<DirectoryListing> {
+  const names = await outputStorage.listNames(directory.uri);
+  return {
+    directoryName: directory.name,
+    nameKeys: new Set(names.map(getComparisonKey)),
+  };
+}
+
+/** A user-facing message, or null when none of `names` is in `listing`. */
+export function describeTakenNames(
+  names: string[],
+  { directoryName, nameKeys }: DirectoryListing,
+): string | null {
+  const takenNames = names.filter((name) =>
+    nameKeys.has(getComparisonKey(name)),
+  );
+  if (takenNames.length === 0) return null;
+  const subject =
+    takenNames.length === 1
+      ? `${takenNames[0]} already exists`
+      : `${takenNames[0]} and ${formatInteger(takenNames.length - 1)} more already exist`;
+  return `${subject} in ${directoryName}. Change the name, or choose another folder.`;
+}
