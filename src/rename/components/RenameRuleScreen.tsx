@@ -1,0 +1,32 @@
+import { formatCount } from '@/lib/format';
+import { RuleBuilderScreen } from '@/rule-editor';
+
+import { getUnsavedImages } from '../domain/renameState';
+import { useRenameRule, useRenameState } from '../hooks/renameContexts';
+import { HiddenNamesNotice } from './HiddenNamesNotice';
+
+interface Props {
+  onBack(): void;
+  onPreview(): void;
+}
+
+export function RenameRuleScreen({ onBack, onPreview }: Props) {
+  const [state, dispatch] = useRenameState();
+  const { editor, reader } = useRenameRule();
+
+  function openPreview() {
+    dispatch({ type: 'previewed' });
+    onPreview();
+  }
+
+  return (
+    <RuleBuilderScreen
+      subtitle={`Step 2 of 3 · ${formatCount(getUnsavedImages(state).length, 'photo')}`}
+      editor={editor}
+      reader={reader}
+      notices={<HiddenNamesNotice />}
+      onBack={onBack}
+      onPreview={openPreview}
+    />
+  );
+}

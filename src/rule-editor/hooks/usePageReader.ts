@@ -1,0 +1,95 @@
+import { useMemo, useState } from 'react';
+
+import { useToast } from '@/components';
+import { getErrorMessage } from '@/lib/errors';
+import { getRequiredPageFields } from '@/naming/domain/rules';
+import type { PageFieldName, PageFields, RenameBlock } from '@/naming/types';
+import {
+  extractPageFields,
+  useDateOrder,
+  type RecognizedPage,
+} from '@/reading';
+import { useTaskRunner, type TaskContext } from '@/tasks';
+import { raceWithCancellation } from '@/tasks/domain/cancellation';
+
+import type { PageReader, PreviewSource } from '../types';
+
+/** Reads each source once, and only when `blocks` need a field of its page. */
+export function usePageReader<Source extends PreviewSource>(
+  baseSources: Source[],
+  blocks: RenameBlock[],
+  recognizeSource: (source: Source) => Promise<RecognizedPage>,
+): PageReader<Source> {
+  const runTask = useTaskRunner();
+  const showToast = useToast();
+  const dateOrder = useDateOrder();
+  const [fieldsById, setFieldsById] = useState<Record<string, PageFields>>({});
+  const sources = useMemo(
+    () =>
+      baseSources.map((source) => ({
+        ...source,
+        pageFields: fieldsById[source.id],
+      })),
+    [baseSources, fieldsById],
+  );
+  const unreadSources =
+    getRequiredPageFields(blocks).length > 0
+      ? sources.filter((source) => !source.pageFields)
+      : [];
+
+  /** An unreadable page gets empty fields, which the user can then type. */
+  async function readFields(source: Source): Promise<PageFields> {
+    try {
+      return extractPageFields(
+        (await recognizeSource(source)).blocks,
+        dateOrder,
+      );
+    } catch (error) {
+      showToast(
+        `${source.originalName} could not be read: ${getErrorMessage(error)}`,
+      );
+      return extractPageFields([], dateOrder);
+    }
+  }
+
+  async function readUnreadSources({
+    signal,
+    reportProgress,
+  }: TaskContext): Promise<boolean> {
+    for (const [index, source] of unreadSources.entries()) {
+      reportProgress(
+        index / unreadSources.length,
+        `Page ${index + 1} of ${unreadSources.length}`,
+      );
+      const fields = await raceWithCancellation(readFields(source), signal);
+      setFieldsById((current) => ({ ...current, [source.id]: fields }));
+    }
+    return true;
+  }
+
+  async function readPages(): Promise<boolean> {
+    return (
+      unreadSources.length === 0 ||
+      ((await runTask('Reading pages', readUnreadSources)) ?? false)
+    );
+  }
+
+  function correctField(
+    sourceId: string,
+    fieldName: PageFieldName,
+    value: string,
+  ) {
+    setFieldsById((current) => {
+      const fields = current[sourceId];
+      const field = { ...fields[fieldName], value, isConfident: true };
+      return { ...current, [sourceId]: { ...fields, [fieldName]: field } };
+    });
+  }
+
+  return {
+    sources,
+    unreadCount: unreadSources.length,
+    readPages,
+    correctField,
+  };
+}

@@ -1,0 +1,16 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { queryKeys } from '@/lib/queryKeys';
+import type { RenamePreset } from '@/naming/types';
+import { useServices } from '@/services';
+
+import { listPresets } from '../domain/presetStore';
+
+/** Undefined while loading. */
+export function usePresets(): RenamePreset[] | undefined {
+  const { store } = useServices();
+  return useQuery({
+    queryKey: queryKeys.presets,
+    queryFn: () => listPresets(store),
+  }).data;
+}
