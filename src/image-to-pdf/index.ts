@@ -1,0 +1,1 @@
+export { ImageToPdfScreen } from './components/ImageToPdfScreen';

@@ -1,0 +1,1 @@
+export { OrganizePdfScreen } from './components/OrganizePdfScreen';

@@ -1,0 +1,1 @@
+export { PdfToImageScreen } from './components/PdfToImageScreen';
