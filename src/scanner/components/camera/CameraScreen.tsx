@@ -1,0 +1,53 @@
+import { ScreenLayout, TextButton } from '@/components';
+import { formatCount } from '@/lib/format';
+import { ImageSourceButtons, RejectionNotice } from '@/picking';
+
+import { useScanDraft } from '../../hooks/scanContexts';
+import { usePageAdder } from '../../hooks/usePageAdder';
+import { CameraPanel } from './CameraPanel';
+
+interface Props {
+  /** The camera runs only while its screen is in front. */
+  isFocused: boolean;
+  replacedPageId?: string;
+  onBack(): void;
+  onCrop(pageId: string): void;
+  onFinish(): void;
+}
+
+export function CameraScreen({
+  isFocused,
+  replacedPageId,
+  onBack,
+  onCrop,
+  onFinish,
+}: Props) {
+  const { pages } = useScanDraft();
+  const { rejections, capturePage, importPages } = usePageAdder(
+    replacedPageId,
+    (pageIds) => (pageIds.length === 1 ? onCrop(pageIds[0]) : onFinish()),
+  );
+  return (
+    <ScreenLayout
+      title="Scanner"
+      subtitle={
+        replacedPageId
+          ? 'Retake the page'
+          : `${formatCount(pages.length, 'page')} so far`
+      }
+      onBack={onBack}
+      headerActions={
+        pages.length > 0 && <TextButton label="Finish" onPress={onFinish} />
+      }
+      footer={<ImageSourceButtons onPick={importPages} />}
+    >
+      {isFocused && (
+        <CameraPanel
+          notice={<RejectionNotice rejections={rejections} />}
+          pageCount={pages.length}
+          onCapture={capturePage}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

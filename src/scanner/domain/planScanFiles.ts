@@ -1,0 +1,73 @@
+import { renderScanOutput } from '@/imaging/domain/scanPageRequest';
+import type { ScanPage } from '@/imaging/types';
+import {
+  writeImagePdf,
+  type ImagePdfRequest,
+} from '@/pdf/domain/writeImagePdf';
+import type { RecognizedPage } from '@/reading/types';
+import type { PlannedOutput } from '@/saving/types';
+import type { Services } from '@/services/types';
+
+import type { ExportOptions } from '../types';
+
+type ExportServices = Pick<
+  Services,
+  'appFiles' | 'sourceReader' | 'imageCodec' | 'skia'
+>;
+
+interface ScanExport extends Pick<
+  ExportOptions,
+  'format' | 'pageSize' | 'isSearchable'
+> {
+  documents: { id: string; newName: string; pages: ScanPage[] }[];
+  recognizeScanPage(
+    page: ScanPage,
+    renderedUri: string,
+  ): Promise<RecognizedPage>;
+}
+
+function createPdfRequest(
+  services: ExportServices,
+  pages: ScanPage[],
+  { pageSize, isSearchable, recognizeScanPage }: ScanExport,
+): ImagePdfRequest {
+  // The writer recognizes each image directly after it has prepared it.
+  let currentPage = pages[0];
+  return {
+    images: pages.map((page, index) => ({
+      uri: page.imageUri,
+      name: `Page ${index + 1}`,
+      rotation: 0,
+    })),
+    setup: { pageSize, orientation: 'auto', marginMm: 0 },
+    // The rendered JPEG is embedded without a second compression.
+    quality: 100,
+    async prepareImage(index) {
+      currentPage = pages[index];
+      return (await renderScanOutput(services, currentPage)).uri;
+    },
+    recognizeText: isSearchable
+      ? (uri) => recognizeScanPage(currentPage, uri)
+      : undefined,
+  };
+}
+
+export function planScanFiles(
+  services: ExportServices,
+  scanExport: ScanExport,
+): PlannedOutput[] {
+  return scanExport.documents.map(({ id, newName, pages }) => ({
+    id,
+    name: newName,
+    async produceFile(context) {
+      if (scanExport.format === 'pdf')
+        return writeImagePdf(
+          services,
+          createPdfRequest(services, pages, scanExport),
+          context,
+        );
+      const { uri } = await renderScanOutput(services, pages[0]);
+      return { uri, isTemporary: true };
+    },
+  }));
+}

@@ -1,0 +1,65 @@
+import { useMemo, useState } from 'react';
+
+import type { RenameBlock } from '@/naming/types';
+import { useNamingDefaults } from '@/preferences';
+import { useRecognizer } from '@/reading';
+import {
+  createDraftSetting,
+  usePageReader,
+  useRuleEditor,
+} from '@/rule-editor';
+import type { JobResult } from '@/saving';
+
+import {
+  createExportOptions,
+  createTypedBlocks,
+  listScanDocuments,
+} from '../domain/scanExport';
+import type { DraftPage, ExportOptions } from '../types';
+
+const RULE_SETTING = createDraftSetting('scanRule');
+
+export function useExportState(pages: DraftPage[]) {
+  const defaults = useNamingDefaults();
+  const { recognizeScanPage } = useRecognizer();
+  const [options, setOptions] = useState(() => createExportOptions(new Date()));
+  const [result, setResult] = useState<JobResult | null>(null);
+  const editor = useRuleEditor({
+    setting: RULE_SETTING,
+    defaultPrefix: 'Scan',
+  });
+
+  const { format, isSplit, naming } = options;
+  const documents = useMemo(
+    () => listScanDocuments(pages, format, isSplit),
+    [pages, format, isSplit],
+  );
+  const typedBlocks = useMemo(
+    () => createTypedBlocks(options, documents.length, defaults),
+    [options, documents.length, defaults],
+  );
+  const blocks = naming === 'rule' ? editor.rule.blocks : typedBlocks;
+  const reader = usePageReader(documents, blocks, (source) =>
+    recognizeScanPage(source.pages[0]),
+  );
+
+  function changeOptions(changes: Partial<ExportOptions>) {
+    setOptions({ ...options, typedSuffixBlocks: null, ...changes });
+  }
+
+  function changeBlocks(newBlocks: RenameBlock[]) {
+    if (naming === 'rule') editor.setBlocks(newBlocks);
+    else changeOptions({ typedSuffixBlocks: newBlocks.slice(1) });
+  }
+
+  return {
+    options,
+    changeOptions,
+    blocks,
+    changeBlocks,
+    editor,
+    reader,
+    result,
+    setResult,
+  };
+}
