@@ -5,7 +5,6 @@ const { basename, join } = require('node:path');
 const VENDOR_ASSETS = [
   'canvaskit-wasm/bin/full/canvaskit.wasm',
   '@hyzyla/pdfium/dist/pdfium.wasm',
-  '@hyzyla/pdfium/dist/index.esm.browser.js',
   'tesseract.js/dist/worker.min.js',
   'tesseract.js-core/tesseract-core-lstm.wasm.js',
   'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',

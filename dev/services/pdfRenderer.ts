@@ -1,0 +1,19 @@
+import { encodeCanvas } from './imageCodec';
+import { createPdfiumRenderer } from './pdfiumRenderer';
+import { browserSourceReader } from './sourceReader';
+
+export const browserPdfRenderer = createPdfiumRenderer({
+  sourceReader: browserSourceReader,
+  async loadLibrary() {
+    const { PDFiumLibrary } = await import('@hyzyla/pdfium');
+    return PDFiumLibrary.init({ wasmUrl: '/vendor/pdfium.wasm' });
+  },
+  encodeBitmap: ({ data, width, height }, encoding) =>
+    encodeCanvas({ width, height }, encoding, (context) =>
+      context.putImageData(
+        new ImageData(new Uint8ClampedArray(data), width, height),
+        0,
+        0,
+      ),
+    ),
+});

@@ -1,0 +1,25 @@
+import { NavigationContainer } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { CrashScreen } from './CrashScreen';
+import { RootStack } from './RootStack';
+import { useStartupComplete } from './useStartupComplete';
+
+export function AppNavigation() {
+  const isStartupComplete = useStartupComplete();
+  useEffect(() => {
+    if (isStartupComplete) SplashScreen.hide();
+  }, [isStartupComplete]);
+
+  if (!isStartupComplete) return null;
+  // Resetting the boundary mounts a new container, which starts on Home.
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen}>
+      <NavigationContainer>
+        <RootStack />
+      </NavigationContainer>
+    </ErrorBoundary>
+  );
+}

@@ -1,0 +1,12 @@
+import { ToolStack } from '@/navigation/ToolStack';
+import type { RootRouteProps } from '@/navigation/types';
+import { ImageToPdfScreen } from '@/image-to-pdf';
+
+export function ImageToPdfRoute({ navigation }: RootRouteProps<'imageToPdf'>) {
+  return (
+    <ToolStack
+      onExit={() => navigation.popTo('home')}
+      renderTool={(props) => <ImageToPdfScreen {...props} />}
+    />
+  );
+}

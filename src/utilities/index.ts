@@ -1,0 +1,3 @@
+export { UtilityListScreen } from './components/UtilityListScreen';
+export { UtilityScreen } from './components/UtilityScreen';
+export type { UtilityId } from './types';
