@@ -148,3 +148,12 @@ Dear Policyholder,`);
     'Policy renewal',
   );
 });
+
+test('a detached note above the name gives a doubtful title', () => {
+  expect(
+    extractTitle(['^Team Lunch', '', '', '', 'Corner Bakery']),
+  ).toMatchObject({
+    isConfident: false,
+    candidates: expect.arrayContaining(['Corner Bakery']),
+  });
+});

@@ -8,8 +8,8 @@ import { extractTitle } from './title/extractTitle';
 import { extractTotal } from './total/extractTotal';
 
 /**
- * `blocks` may be in any order. `dateOrder` resolves dates such as 03/04/2026
- * when the page itself does not.
+ * `blocks` may be in any order, unless the page lies sideways. `dateOrder`
+ * resolves dates such as 03/04/2026 when the page itself does not.
  */
 export function extractPageFields(
   blocks: TextBlock[],

@@ -76,4 +76,24 @@ Objet : Renouvellement de votre contrat
 Madame, Monsieur,
 Votre contrat sera renouvelé le 1er janvier 2027 sans autre démarche.`,
   },
+  {
+    name: 'pharmacy receipt with a tax table',
+    expected: {
+      title: 'Pharmacie du Marche',
+      date: '2026-11-17',
+      total: '18.40',
+    },
+    text: `
+PHARMACIE DU MARCHE
+4, place de l'Eglise
+35400 SAINT-MALO
+Ticket n° 88213 du 17/11/26 à 10:22
+Sirop                  6.90
+Pansements            11.50
+2 ARTICLE(S) TOTAL A PAYER   18.40
+CB SANS CONTACT       18.40
+Taux   HT     TVA    TTC
+10%    6.27   0.63   6.90
+20%    9.58   1.92  11.50`,
+  },
 ];

@@ -84,4 +84,22 @@ Sehr geehrte Damen und Herren,
 ab dem 1. April 2026 ändert sich Ihr monatlicher Abschlag auf 84,00 €.
 Mit freundlichen Grüßen`,
   },
+  {
+    name: 'restaurant bill',
+    expected: {
+      title: 'Gasthaus Zum Goldenen Anker',
+      date: '2026-10-17',
+      total: '58.00',
+    },
+    text: `
+Gasthaus
+^Zum Goldenen Anker
+Seeweg 2 - 88131 Lindau
+Rechnung Nr. 4411    17.10.2026
+2 Zander       48,00
+2 Helles       10,00
+Total EUR      58,00
+Nettoumsatz    48,74
+MwSt 19%        9,26`,
+  },
 ];

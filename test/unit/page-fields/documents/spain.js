@@ -80,4 +80,19 @@ Estimados vecinos:
 El plazo de inscripción termina el 30 de noviembre de 2026 y la
 cuota es de 15 €.`,
   },
+  {
+    name: 'bar receipt with two amounts per line',
+    expected: { title: 'Bar El Olivo', date: '2026-04-25', total: '21.50' },
+    text: `
+BAR EL OLIVO
+N.I.F. 00000000T
+Avda. Andalucía, s/n
+Mesa 4    25/04/2026 14:31
+UDS DESCRIPCION   PVP   IMPORTE
+2 Caña           2,25     4,50
+1 Ración        17,00    17,00
+Base 19,55   IVA 10% 1,95
+TOTAL IMPUESTOS INCL.   21,50
+Entregado 50,00   Cambio 28,50`,
+  },
 ];

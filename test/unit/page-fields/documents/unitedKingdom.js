@@ -79,4 +79,25 @@ Our ref: PL/12/04/25
 Dear Resident,
 The road will be closed from 2 February 2026 until 6 February 2026.`,
   },
+  {
+    name: 'bill with the amount in a sentence',
+    expected: {
+      title: 'Brackenfield Water',
+      date: '2026-03-16',
+      total: '212.40',
+    },
+    text: `
+^Brackenfield Water                          Account number 5512 0098 11
+                                             Bill date 16 March 2026
+The Occupier
+7 Weir Lane
+Bath BA1 5AW
+
+^Your water bill
+For 14 September 2025 to 13 March 2026
+Your last bill                                            £198.00
+What you have paid                                        £198.00
+Your new charges                                          £212.40
+Please pay £212.40 by 1 April 2026`,
+  },
 ];

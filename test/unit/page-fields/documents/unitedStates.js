@@ -195,4 +195,123 @@ Sincerely,`,
 The committee agreed to repaint the fence and to order 12 new planters
 before the spring. A total of 14 members attended.`,
   },
+  {
+    name: 'store receipt with a return deadline',
+    expected: {
+      title: 'Ridgeway Hardware',
+      date: '2026-04-19',
+      total: '33.63',
+    },
+    text: `
+     ^Ridgeway Hardware
+     Build it. Fix it.
+   ( 208 ) 555 - 0133
+   MANAGER ON DUTY
+   1450 W MAIN ST
+   NAMPA ID 83651
+ST# 02781 OP# 009 TE# 12 TR# 0455
+WOOD GLUE 003708305003     6.47 X
+CLAMP 007617483001        24.96 X
+          SUBTOTAL        31.43
+   TAX 1  7.000 %          2.20
+             TOTAL        33.63
+        VISA TEND         33.63
+        CHANGE DUE         0.00
+33.63 TOTAL PURCHASE
+   # ITEMS SOLD 2
+   04/19/26   15:22:10
+POLICY ID  DAYS  POLICY EXPIRES ON
+A     1    90    07/18/2026`,
+  },
+  {
+    name: 'hotel folio',
+    expected: {
+      title: 'Lantern Bay Hotel',
+      date: '2026-06-14',
+      total: '412.16',
+    },
+    text: `
+^Lantern Bay Hotel
+1 Shore Drive, Monterey, CA 93940                     Room        412
+                                                      Arrival     06/12/26
+                                                      Departure   06/14/26
+Guest Folio                                           Date        06/14/26
+Date        Description                    Charges         Credits
+06/12/26    Room charge                     184.00
+06/12/26    Occupancy tax                    22.08
+06/13/26    Room charge                     184.00
+06/13/26    Occupancy tax                    22.08
+06/14/26    Visa                                            412.16
+            Total                           412.16          412.16
+            Balance                           0.00`,
+  },
+  {
+    name: 'emailed receipt with the sender below its fields',
+    expected: {
+      title: 'Pinecone Software, Inc',
+      date: '2026-01-31',
+      total: '49.00',
+    },
+    text: `
+^Receipt
+Invoice number   8F21-0007
+Date paid        January 31, 2026
+Payment method   Visa - 4242
+
+Pinecone Software, Inc.                     Bill to
+548 Mission Street                          Quarry Hill Dental
+San Francisco, California 94105             9 Elm Court
+United States
+
+^$49.00 paid on January 31, 2026
+Description                          Qty     Unit price        Amount
+Team plan                            1       $49.00            $49.00
+Jan 31 – Feb 28, 2026
+                                     Subtotal                  $49.00
+                                     Total                     $49.00
+                                     Amount paid               $49.00`,
+  },
+  {
+    name: 'repair order with section totals',
+    expected: {
+      title: 'Gearbox Auto Care',
+      date: '2026-08-25',
+      total: '86.38',
+    },
+    text: `
+GEARBOX AUTO CARE
+Since 1987
+3310 Industrial Pkwy
+Date 8/25/2026   Mileage 84,210
+Next service due 2/25/2027
+Oil change               59.99
+Air filter               19.99
+Parts Total              19.99
+Labor Total              59.99
+Sales Tax                 6.40
+Total                    86.38`,
+  },
+  {
+    name: 'invoice with an unlabeled recipient',
+    expected: {
+      title: 'Summit Ridge Plumbing',
+      date: '2026-02-18',
+      total: '1250.00',
+    },
+    text: `
+^INVOICE                                          Invoice No. 100482
+                                                  February 18, 2026
+
+Summit Ridge Plumbing
+22 Aspen Court
+Reno, NV 89501
+
+Quarry Hill Dental Inc.
+9 Elm Court
+Reno, NV 89502
+
+Water heater install                                       $1,250
+TOTAL                                                      $1,250
+Payment is due within 30 days. Late fee of 1.5% per month.`,
+  },
 ];

@@ -7,14 +7,22 @@ export interface DateMatch extends ParsedDate {
   end: number;
 }
 
-/** Skips most lines: a date has a full year, two separators or a month name. */
-const POSSIBLE_DATE_PATTERN =
-  /(?:19|20)\d\d|[./-] ?\d\d? ?[./-]|\d[^\d]{3,22}\d\d(?![.,]\d)|\d ?[,'/-] ?'?\d\d/;
+/** Each syntax matches one of these, and most lines match none. */
+const DATE_HINT_PATTERNS = [
+  // A full year.
+  /(?:19|20)\d\d/,
+  // A number between two separators.
+  /[./-] ?\d\d? ?[./-]/,
+  // Room for a month name between a day and a year.
+  /\d\D{3,22}\d\d(?![.,]\d)/,
+  // The end of "Mar 14, 26".
+  /[,'/-] ?\d\d/,
+];
 
 /** Returns the valid calendar dates in `foldedText`, from left to right. */
 export function findDates(foldedText: string): DateMatch[] {
   const dates: DateMatch[] = [];
-  if (!POSSIBLE_DATE_PATTERN.test(foldedText)) return dates;
+  if (!DATE_HINT_PATTERNS.some((hint) => hint.test(foldedText))) return dates;
   for (const { pattern, parseGroups } of DATE_SYNTAXES) {
     let match: RegExpExecArray | null;
     while ((match = pattern.exec(foldedText))) {

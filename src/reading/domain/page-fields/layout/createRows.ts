@@ -71,7 +71,10 @@ export function createRows(blocks: TextBlock[]): Row[] {
     ? rotateUpright(blocks)
     : blocks;
   const lines = uprightBlocks
-    .map(({ text, box }) => ({ text: repairLetters(normalizeText(text)), box }))
+    .map(({ text, box }) => ({
+      text: repairLetters(normalizeText(text.slice(0, MAX_CELL_LENGTH))),
+      box,
+    }))
     .filter(({ text }) => text !== '');
   const slope = estimateSlope(lines.map(({ box }) => box));
   return groupIntoRows(lines.map((line) => removeSkew(line, slope))).map(

@@ -3,7 +3,7 @@ import type { Cell, Row } from '../types';
 const MIN_SENTENCE_WORD_COUNT = 8;
 
 const SALUTATION_PATTERN =
-  /^(?:dear|to whom it|sehr geehrte[rs]?|madame, monsieur|cher|chère|estimad[oa]s?)\b/i;
+  /^(?:dear|to whom it|sehr geehrte[rs]?|madame, monsieur|cher client|chère cliente|estimad[oa]s?)\b/i;
 
 export function isSentence({ words }: Pick<Cell, 'words'>): boolean {
   return words.length >= MIN_SENTENCE_WORD_COUNT;

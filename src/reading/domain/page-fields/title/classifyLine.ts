@@ -85,22 +85,26 @@ export function classifyLine(text: string, analysis: NameAnalysis): LineKind {
     consistsOf('recipient') ||
     (hasPhrase('recipient') && name.includes(':')) ||
     /^(?:to|an) ?:/i.test(text)
-  )
+  ) {
     return 'recipientLabel';
+  }
   if (
     !hasPhrase('legalForm') &&
     ADDRESS_PATTERNS.some((pattern) => pattern.test(text))
-  )
+  ) {
     return 'detail';
+  }
   if (hasPhrase('boilerplate')) return 'other';
   if (hasLegalForm(analysis)) return 'name';
   if (
     isStreetAddress(text, analysis) ||
     isContactOrRegistration(text, analysis)
-  )
+  ) {
     return 'detail';
-  if (consistsOf('field', 'contact') || hasFieldValue(text, name))
+  }
+  if (consistsOf('field', 'contact') || hasFieldValue(text, name)) {
     return 'other';
+  }
   if (consistsOf('documentType', 'field')) return 'documentType';
   return /\p{L}.*\p{L}/u.test(name) ? 'name' : 'other';
 }

@@ -36,9 +36,12 @@ export function createTitleContext(
   const cells = lines.map((line) => line.cell);
 
   const firstNameY = findTopY(lines.filter(isPlausibleName));
+  // A bare number, such as a stamp, can come before the name.
   const details = lines.filter(
     ({ kind, cell }) =>
-      kind === 'detail' && cell.centerY > firstNameY + cell.height / 2,
+      kind === 'detail' &&
+      cell.words.some((word) => word.length > 2) &&
+      cell.centerY > firstNameY + cell.height / 2,
   );
 
   const pageWidth =

@@ -29,14 +29,19 @@ function getMedianHeight(cells: Cell[]): number {
   return heights[Math.floor((heights.length - 1) / 2)];
 }
 
+function isPricedItem(row: Row): boolean {
+  return (
+    row.some((cell) => cell.words.length > 0) &&
+    row.some((cell) => TRAILING_PRICE_PATTERN.test(cell.numericText))
+  );
+}
+
 /** Returns the top edge of the first priced item or of a letter's text. */
 function findBodyY(rows: Row[]): number {
   const salutationIndex = findSalutationIndex(rows);
   const firstRow = rows.find(
     (row, rowIndex) =>
-      rowIndex === salutationIndex ||
-      (rowIndex > 0 &&
-        row.some((cell) => TRAILING_PRICE_PATTERN.test(cell.numericText))),
+      rowIndex > 0 && (rowIndex === salutationIndex || isPricedItem(row)),
   );
   return firstRow ? firstRow[0].centerY - firstRow[0].height / 2 : Infinity;
 }

@@ -25,8 +25,9 @@ function haveSameFontSize(first: Cell, second: Cell): boolean {
 }
 
 function continuesName(upper: TitleLine, lower: TitleLine): boolean {
-  if (!isPlausibleName(upper) || lower.kind !== 'name' || lower.isSentence)
+  if (!isPlausibleName(upper) || lower.kind !== 'name' || lower.isSentence) {
     return false;
+  }
   if (
     TRAILING_CONNECTOR_PATTERN.test(upper.cell.text) ||
     LEADING_CONNECTOR_PATTERN.test(lower.cell.text)
@@ -37,8 +38,9 @@ function continuesName(upper: TitleLine, lower: TitleLine): boolean {
   const isGeneric =
     lower.distinctiveWords.length === 0 && !/\d/.test(lower.name);
   if (lower.hasLegalForm && isGeneric) return true;
-  if (upper.hasLegalForm || !haveSameFontSize(upper.cell, lower.cell))
+  if (upper.hasLegalForm || !haveSameFontSize(upper.cell, lower.cell)) {
     return false;
+  }
   if (isGeneric) return lower.hasTradeWord && !lower.cell.text.startsWith('(');
 
   if (upper.distinctiveWords.includes(lower.distinctiveWords[0])) return false;

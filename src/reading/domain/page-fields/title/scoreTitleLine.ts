@@ -13,6 +13,7 @@ const TITLE_SCORES = {
   isSubject: 2,
   isFirstName: 3,
   precedesDetails: 1,
+  startsLaterDetailBlock: 1.5,
   precedesCompanyNumber: 3,
   isProminent: 2,
   matchesSignature: 2,
@@ -80,6 +81,9 @@ export function scoreTitleLine(
     line.kind === 'recipient' ||
     isUnlabeledRecipient(paragraph, index, context);
   const isSubject = hasSecondaryLabel(cell.text) && !line.hasLegalForm;
+  const precedesDetails = paragraph
+    .slice(index + 1, index + 3)
+    .some(({ kind }) => kind === 'detail');
   const features = {
     hasLegalForm: line.hasLegalForm && !isRecipient,
     hasTradeWord: line.hasTradeWord || line.hasLegalForm,
@@ -88,9 +92,9 @@ export function scoreTitleLine(
       (previousLine?.name === '' && hasIntroduction(previousLine.cell.text)),
     isSubject,
     isFirstName: isFirstName(line, context),
-    precedesDetails: paragraph
-      .slice(index + 1, index + 3)
-      .some(({ kind }) => kind === 'detail'),
+    precedesDetails,
+    startsLaterDetailBlock:
+      precedesDetails && index === 0 && !isFirstName(line, context),
     precedesCompanyNumber: COMPANY_NUMBER_PATTERN.test(
       paragraph[index + 1]?.cell.text ?? '',
     ),

@@ -68,8 +68,9 @@ export function classifyAmountLabel(words: string[]): AmountRole | undefined {
   if (hasLabel('subtotal')) return 'subtotal';
 
   const hasTotal = categories.some(isTotalCategory);
-  if (hasLabel('excluding') && (hasLabel('total') || hasLabel('tax')))
+  if (hasLabel('excluding') && (hasLabel('total') || hasLabel('tax'))) {
     return 'subtotal';
+  }
   if (hasLabel('containing') && hasLabel('tax')) return 'tax';
 
   // "Total incl. VAT" is a total, and "VAT included in total" is a tax.

@@ -26,37 +26,40 @@ const LINKING_WORDS = new Set(
   'of is was be to for von beträgt auf de est es'.split(' '),
 );
 
+function endsWithLinkingWord(words: string[]): boolean {
+  return words.length > 1 && LINKING_WORDS.has(words[words.length - 1]);
+}
+
 function hasOnlyCodes(cell: Cell): boolean {
   return cell.words.every((word) => word.length <= MAX_CODE_LENGTH);
 }
 
 function collectRowEntries(rows: Row[], rowIndex: number): AmountEntry[] {
   const row = rows[rowIndex];
+  const hasNoText = row.every(hasOnlyCodes);
   const entries: AmountEntry[] = [];
   // A label applies to every amount on its right, up to the next label.
   let role: AmountRole | undefined;
   for (const cell of row) {
     const amounts = findAmounts(cell.numericText);
     if (amounts.length === 0) role = classifyAmountLabel(cell.words) ?? role;
+    const needsLabel =
+      !role && hasNoText && amounts.some((amount) => amount.isWellFormed);
+    const detachedRole = needsLabel
+      ? findDetachedRole(rows, rowIndex, cell)
+      : undefined;
     amounts.forEach((amount, index) => {
       const labelStart = amounts[index - 1]?.end ?? 0;
       const words = splitWords(
         cell.numericText.slice(labelStart, amount.start),
       );
       role = classifyAmountLabel(words) ?? role;
-      const needsLabel =
-        !role && amount.isWellFormed && row.every(hasOnlyCodes);
-      const detachedRole = needsLabel
-        ? findDetachedRole(rows, rowIndex, cell)
-        : undefined;
       entries.push({
         ...amount,
         role: role ?? detachedRole,
         rowIndex,
-        hasDetachedLabel: detachedRole !== undefined,
-        isInSentence:
-          isSentence(cell) ||
-          (words.length > 1 && LINKING_WORDS.has(words[words.length - 1])),
+        hasDetachedLabel: !role && detachedRole !== undefined,
+        isInSentence: isSentence(cell) || endsWithLinkingWord(words),
       });
     });
   }

@@ -2,7 +2,6 @@ import { findCellAbove } from '../layout/cellGeometry';
 import { isSentence } from '../layout/prose';
 import type { Cell, Row } from '../types';
 import { type AmountRole, classifyAmountLabel } from './classifyAmountLabel';
-import { findAmounts } from './findAmounts';
 
 /** How far curled paper moves an amount off its label, in text heights. */
 const MAX_LABEL_OFFSET = 1.8;
@@ -10,11 +9,11 @@ const MAX_LABEL_OFFSET = 1.8;
 /** An amount and its currency or tax code. */
 const MAX_LONE_AMOUNT_CELL_COUNT = 2;
 
+/** Does not match a rate, as in the label "VAT 19.00%". */
+const PRICE_PATTERN = /\d[.,]\d\d(?![\d.,]| ?%)/;
+
 function isLabel(cell: Cell): boolean {
-  return (
-    !isSentence(cell) &&
-    !findAmounts(cell.numericText).some((amount) => amount.isWellFormed)
-  );
+  return !isSentence(cell) && !PRICE_PATTERN.test(cell.numericText);
 }
 
 /** Labels without an amount on the two adjacent rows, nearest first. */

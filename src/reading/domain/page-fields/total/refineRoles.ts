@@ -35,16 +35,18 @@ export function refineRoles(
 
   function refineRole(entry: AmountEntry): AmountRole | undefined {
     const { role, rowIndex, cents } = entry;
-    if (role === 'rounding' && cents > MAX_ROUNDING_ADJUSTMENT_CENTS)
+    if (role === 'rounding' && cents > MAX_ROUNDING_ADJUSTMENT_CENTS) {
       return 'total';
+    }
     if (isPayment(role) || role === 'change') {
       // Above the sums, "Birthday card" and "Oil change" are items.
       return rowIndex < firstSumRowIndex ? undefined : role;
     }
     if (sideTableRows.has(rowIndex)) return 'unrelated';
     // In "Total 10.00 1.90 11.90", the smaller amounts are net and tax.
-    if (isSum(role) && largestSumByLabel.get(getLabelKey(entry)) !== entry)
+    if (isSum(role) && largestSumByLabel.get(getLabelKey(entry)) !== entry) {
       return 'unrelated';
+    }
     return role;
   }
 
