@@ -4,7 +4,8 @@ import { FRENCH_DOCUMENTS } from './documents/france';
 import { GERMAN_DOCUMENTS } from './documents/germany';
 import { SPANISH_DOCUMENTS } from './documents/spain';
 import { UK_DOCUMENTS } from './documents/unitedKingdom';
-import { US_DOCUMENTS } from './documents/unitedStates';
+import { US_FULL_PAGES } from './documents/usFullPages';
+import { US_RECEIPTS } from './documents/usReceipts';
 import { layOutPage } from './layOutPage';
 
 const LAYOUTS = [
@@ -21,7 +22,7 @@ const LAYOUTS = [
 ];
 
 describe.each([
-  ['US', 'monthFirst', US_DOCUMENTS],
+  ['US', 'monthFirst', [...US_RECEIPTS, ...US_FULL_PAGES]],
   ['UK', 'dayFirst', UK_DOCUMENTS],
   ['German', 'dayFirst', GERMAN_DOCUMENTS],
   ['French', 'dayFirst', FRENCH_DOCUMENTS],

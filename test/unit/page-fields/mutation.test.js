@@ -5,7 +5,8 @@ import { parseTypedFieldValue } from '@/reading/domain/page-fields/parseTypedFie
 
 import { FRENCH_DOCUMENTS } from './documents/france';
 import { GERMAN_DOCUMENTS } from './documents/germany';
-import { US_DOCUMENTS } from './documents/unitedStates';
+import { US_FULL_PAGES } from './documents/usFullPages';
+import { US_RECEIPTS } from './documents/usReceipts';
 import { layOutPage } from './layOutPage';
 
 const SEED = 20260314;
@@ -55,7 +56,8 @@ function expectWellFormedFields(fields) {
 
 test('a page with mutated text gives well-formed fields', () => {
   const samples = [
-    ...US_DOCUMENTS,
+    ...US_RECEIPTS,
+    ...US_FULL_PAGES,
     ...GERMAN_DOCUMENTS,
     ...FRENCH_DOCUMENTS,
   ].map(({ text }) => text);
@@ -68,7 +70,7 @@ test('a page with mutated text gives well-formed fields', () => {
 });
 
 test('a page with arbitrary boxes gives well-formed fields', () => {
-  const texts = layOutPage(US_DOCUMENTS[0].text).map(({ text }) => text);
+  const texts = layOutPage(US_RECEIPTS[0].text).map(({ text }) => text);
   const block = fc.record({
     text: fc.constantFrom('', ...texts),
     box: fc.tuple(
