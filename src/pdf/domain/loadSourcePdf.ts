@@ -13,7 +13,7 @@ import {
 } from './parsing/namedDestinations';
 import { parseDocument } from './parsing/parseDocument';
 import { EncryptedPdfError, ObjectLimitError } from './parsing/pdfErrors';
-import { readFileInto } from './readFileInto';
+import { readFileInChunks } from './parsing/readFileInChunks';
 
 /** A parsed PDF. It holds the file's bytes and no longer needs the file. */
 export interface SourcePdf {
@@ -53,12 +53,7 @@ export async function loadSourcePdf(
     const limit = formatByteSize(MAX_ORGANIZE_BYTES);
     throw new UserFacingError(`${name} is over the ${limit} limit.`);
   }
-  const bytes = await readFileInto(
-    sourceReader,
-    uri,
-    new Uint8Array(sizeBytes),
-    signal,
-  );
+  const bytes = await readFileInChunks(sourceReader, uri, sizeBytes, signal);
   try {
     const catalog = await parseDocument(bytes, signal);
     const pages = await listPages(catalog, signal);

@@ -5,7 +5,6 @@ import type { TaskContext } from '@/tasks/types';
 import type { PageSetup, PdfImage } from '../types';
 import { passCheckpoint } from './checkpoint';
 import type { ImagePdfServices } from './images/convertToJpeg';
-import { JpegLoader } from './images/JpegLoader';
 import { type ImagePage, loadImagePage } from './images/loadImagePage';
 import { writeImagePage } from './images/writeImagePage';
 import type { RecognizeText } from './text-layer/createTextOperators';
@@ -33,23 +32,20 @@ export interface ImagePdfResult {
   warnings: string[];
 }
 
-function createPageLoader(
+async function loadPage(
   services: ImagePdfServices,
   { images, quality, prepareImage, recognizeText }: ImagePdfRequest,
+  index: number,
   signal: AbortSignal,
-): (index: number) => Promise<ImagePage> {
-  const { appFiles } = services;
-  const jpegLoader = new JpegLoader(services, quality, signal);
-  const sources = { appFiles, jpegLoader, recognizeText };
-  return async (index) => {
-    const { uri, rotation } = images[index];
-    const preparedUri = await prepareImage?.(index);
-    try {
-      return await loadImagePage(sources, preparedUri ?? uri, rotation);
-    } finally {
-      if (preparedUri) await appFiles.deleteTemporaryFile(preparedUri);
-    }
-  };
+): Promise<ImagePage> {
+  const { uri, rotation } = images[index];
+  const options = { services, quality, signal, recognizeText };
+  const preparedUri = await prepareImage?.(index);
+  try {
+    return await loadImagePage(preparedUri ?? uri, rotation, options);
+  } finally {
+    if (preparedUri) await services.appFiles.deleteTemporaryFile(preparedUri);
+  }
 }
 
 /** A system message is kept, because the cause may be a full disk. */
@@ -68,7 +64,6 @@ export async function writeImagePdf(
   const { images, setup, recognizeText } = request;
   if (images.length === 0) throw new RangeError('request.images is empty');
   const { signal } = context;
-  const loadPage = createPageLoader(services, request, signal);
   const inputFailures: ImagePdfResult['inputFailures'] = [];
   const unsearchablePages: number[] = [];
 
@@ -77,11 +72,14 @@ export async function writeImagePdf(
     for (const [index, { name }] of images.entries()) {
       reportPageProgress(context, index, images.length);
       await passCheckpoint(signal);
-      const page = await loadPage(index).catch((error) => {
+      let page: ImagePage;
+      try {
+        page = await loadPage(services, request, index, signal);
+      } catch (error) {
+        throwIfCancelled(signal);
         inputFailures.push({ name, error: describeInputError(error) });
-      });
-      throwIfCancelled(signal);
-      if (!page) continue;
+        continue;
+      }
       await writeImagePage(writer, font, page, setup);
       if (recognizeText && !page.text) unsearchablePages.push(writer.pageCount);
     }

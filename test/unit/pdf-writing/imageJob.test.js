@@ -4,7 +4,11 @@ import { writeTemporaryFile } from '@/lib/temporaryFiles';
 import { CancellationError } from '@/tasks/domain/cancellation';
 
 import { readPdf } from '../../support/readPdf';
-import { concatBytes, createImage } from '../image-structure/imageFixtures';
+import {
+  concatBytes,
+  createImage,
+  overwriteBytes,
+} from '../image-structure/imageFixtures';
 import { mutateBytes } from '../image-structure/mutateBytes';
 import { createObjectLookup } from './pdfFixtures';
 import { setUpPdfJob } from './pdfJob';
@@ -68,6 +72,24 @@ test.each(['append', 'close'])(
     expect(await job.listTemporaryFiles()).toEqual([]);
   },
 );
+
+test('downscales a huge image instead of decoding it at full size', async () => {
+  const sizeOffset = jpeg.indexOf(Buffer.of(0xff, 0xc0)) + 5;
+  // 8,192 × 16,384 pixels
+  const hugeJpeg = overwriteBytes(jpeg, sizeOffset, [0x20, 0, 0x40, 0]);
+  const { imageCodec } = job.services;
+  const downscaleImage = jest
+    .spyOn(imageCodec, 'downscaleImage')
+    .mockImplementation((_uri, _maxSide, encoding) =>
+      imageCodec.reencodeImage(photo.uri, encoding),
+    );
+  const image = job.saveImage('huge.jpg', hugeJpeg);
+  await job.writeImages([image], { quality: 80 });
+  expect(downscaleImage).toHaveBeenCalledWith(image.uri, 10_198, {
+    format: 'jpeg',
+    quality: 80,
+  });
+});
 
 test('reports progress for each page', async () => {
   await job.writeImages([photo, photo]);

@@ -12,7 +12,7 @@ const MAX_PROBE_COUNT = 2000;
 
 /**
  * Whether only scan data and the end-of-image marker follow `scanOffset`.
- * False also means "not known". `bytes.byteOffset` must be even.
+ * False also means "not known".
  *
  * An appended JPEG has three zeros in a row shortly after a marker, both in its
  * EXIF header and in its DC Huffman table. Zero words are rare in scan data, so
@@ -32,7 +32,8 @@ export async function hasOnlyScanData(
     return false;
   }
 
-  const words = new Uint16Array(bytes.buffer, bytes.byteOffset, endOffset >> 1);
+  const alignedOffset = bytes.byteOffset + (bytes.byteOffset % 2);
+  const words = new Uint16Array(bytes.buffer, alignedOffset, endOffset >> 1);
   let index = scanOffset >> 1;
   for (let probeCount = 0; probeCount < MAX_PROBE_COUNT; probeCount++) {
     await passCheckpoint(signal);

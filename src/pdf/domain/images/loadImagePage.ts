@@ -8,8 +8,8 @@ import type {
   RecognizeText,
 } from '../text-layer/createTextOperators';
 import type { EmbeddableJpeg } from './extractJpeg';
-import type { JpegLoader } from './JpegLoader';
 import { createOrientationSegment } from './jpegSegments';
+import { type JpegOptions, loadJpeg } from './loadJpeg';
 import { rotateOrientation } from './orientation';
 
 export interface ImagePage {
@@ -20,9 +20,7 @@ export interface ImagePage {
   text: PageText | null;
 }
 
-interface ImagePageSources {
-  appFiles: AppFiles;
-  jpegLoader: JpegLoader;
+interface ImagePageOptions extends JpegOptions {
   recognizeText?: RecognizeText;
 }
 
@@ -46,11 +44,12 @@ async function recognizeRotatedJpeg(
 
 /** Reads all that a page needs, so that a bad image fails before any write. */
 export async function loadImagePage(
-  { appFiles, jpegLoader, recognizeText }: ImagePageSources,
   uri: string,
   rotation: Rotation,
+  { recognizeText, ...options }: ImagePageOptions,
 ): Promise<ImagePage> {
-  const jpeg = await jpegLoader.loadJpeg(uri);
+  const { appFiles } = options.services;
+  const jpeg = await loadJpeg(uri, options);
   const orientation = rotateOrientation(jpeg.orientation, rotation);
   if (!recognizeText) return { jpeg, orientation, text: null };
   const recognition =
