@@ -35,7 +35,7 @@ function listWords(
     .filter(({ text }) => text !== '');
 }
 
-function splitAtWideGaps(words: RecognizedWord[]): WordLine[] {
+export function splitAtWideGaps(words: RecognizedWord[]): WordLine[] {
   const lines: WordLine[] = [];
   words.forEach((word, index) => {
     const gap = index === 0 ? Infinity : word.x0 - words[index - 1].x1;

@@ -7,7 +7,8 @@ import {
 } from './tesseractLines';
 
 const RELIABLE_CONFIDENCE = 80;
-const MIN_LINE_CONFIDENCE = 40;
+const MIN_LINE_CONFIDENCE = 50;
+const MIN_ISOLATED_FRAGMENT_CONFIDENCE = 70;
 const MIN_FRAGMENT_CONFIDENCE = 35;
 const MAX_FRAGMENT_LENGTH = 2;
 // Below this fraction of reliable words, the image is a scene, not a document.
@@ -30,6 +31,14 @@ function isNoiseWord({ text, confidence }: RecognizedWord): boolean {
   );
 }
 
+function isPlausibleLine(line: WordLine): boolean {
+  const hasWord = line.some(({ text }) => WORD_PATTERN.test(text));
+  return (
+    getMeanConfidence(line) >=
+    (hasWord ? MIN_LINE_CONFIDENCE : MIN_ISOLATED_FRAGMENT_CONFIDENCE)
+  );
+}
+
 export function isDocument(lines: WordLine[]): boolean {
   const words = lines.flat();
   return (
@@ -41,7 +50,7 @@ export function isDocument(lines: WordLine[]): boolean {
 export function removeNoise(lines: WordLine[]): WordLine[] {
   const plausibleLines = lines
     .map((line) => line.filter((word) => !isNoiseWord(word)))
-    .filter((line) => getMeanConfidence(line) >= MIN_LINE_CONFIDENCE);
+    .filter(isPlausibleLine);
   return isDocument(lines)
     ? plausibleLines
     : plausibleLines.filter((line) => line.some(isReliableWord));

@@ -2,40 +2,56 @@ import {
   getMeanConfidence,
   joinWords,
   type RecognizedWord,
+  splitAtWideGaps,
   type WordLine,
 } from './tesseractLines';
 
+const NEUTRAL_CONFIDENCE = 50;
+
 // In line heights.
-const MAX_BASELINE_OFFSET = 0.45;
+const MAX_VERTICAL_OFFSET = 0.45;
 const MAX_NEIGHBOR_GAP = 0.8;
 const MIN_WORD_OVERLAP = 0.1;
 
-function areNeighbors(first: RecognizedWord, second: RecognizedWord): boolean {
-  const lineHeight = Math.min(first.lineHeight, second.lineHeight);
-  const gap = Math.max(first.x0, second.x0) - Math.min(first.x1, second.x1);
+function areNeighbors(
+  anchorWord: RecognizedWord,
+  word: RecognizedWord,
+): boolean {
+  const gap =
+    Math.max(anchorWord.x0, word.x0) - Math.min(anchorWord.x1, word.x1);
+  // Specks can distort either the baseline or the box.
+  const verticalOffset = Math.min(
+    Math.abs(anchorWord.baselineY - word.baselineY),
+    Math.abs(anchorWord.y0 + anchorWord.y1 - word.y0 - word.y1) / 2,
+  );
   return (
-    Math.abs(first.baselineY - second.baselineY) <
-      MAX_BASELINE_OFFSET * lineHeight && gap < MAX_NEIGHBOR_GAP * lineHeight
+    verticalOffset < MAX_VERTICAL_OFFSET * anchorWord.lineHeight &&
+    gap < MAX_NEIGHBOR_GAP * anchorWord.lineHeight
   );
 }
 
-/** Adds each word to the line of an earlier pass that it touches, if any. */
+/** The most confident lines are anchors, and collect the words they touch. */
 function alignLines(passes: WordLine[][]): RecognizedWord[][] {
-  const lines: RecognizedWord[][] = [];
-  for (const passLine of passes.flat()) {
-    const newLine: RecognizedWord[] = [];
-    for (const word of passLine) {
-      const earlierLine = lines.find((line) =>
-        line.some(
-          (other) =>
-            other.passIndex < word.passIndex && areNeighbors(other, word),
-        ),
+  const getEvidence = (line: WordLine) =>
+    (getMeanConfidence(line) - NEUTRAL_CONFIDENCE) * joinWords(line).length;
+  const sortedLines = passes
+    .flat()
+    .sort((first, second) => getEvidence(second) - getEvidence(first));
+  const groups: { anchor: WordLine; words: RecognizedWord[] }[] = [];
+  for (const line of sortedLines) {
+    const unmatchedWords: RecognizedWord[] = [];
+    for (const word of line) {
+      const group = groups.find(
+        ({ anchor }) =>
+          anchor[0].passIndex !== word.passIndex &&
+          anchor.some((anchorWord) => areNeighbors(anchorWord, word)),
       );
-      (earlierLine ?? newLine).push(word);
+      (group?.words ?? unmatchedWords).push(word);
     }
-    if (newLine.length > 0) lines.push(newLine);
+    for (const anchor of splitAtWideGaps(unmatchedWords))
+      groups.push({ anchor, words: [...anchor] });
   }
-  return lines;
+  return groups.map(({ words }) => words);
 }
 
 function groupOverlappingWords(words: RecognizedWord[]): RecognizedWord[][] {
@@ -63,16 +79,21 @@ function selectReading(group: RecognizedWord[]): RecognizedWord[] {
   // A pass that skipped most of the group must not win with one easy word.
   const getSpan = (reading: RecognizedWord[]) =>
     reading[reading.length - 1].x1 - reading[0].x0;
+  const listVotes = (reading: RecognizedWord[]) =>
+    readings.filter((other) => joinWords(other) === joinWords(reading));
   const getScore = (reading: RecognizedWord[]) =>
-    readings
-      .filter((other) => joinWords(other) === joinWords(reading))
-      .reduce(
-        (sum, other) => sum + getMeanConfidence(other) * getSpan(other),
-        0,
-      );
-  return readings.reduce((best, reading) =>
+    listVotes(reading).reduce(
+      (sum, vote) => sum + getMeanConfidence(vote) * getSpan(vote),
+      0,
+    );
+  const winner = readings.reduce((best, reading) =>
     getScore(reading) > getScore(best) ? reading : best,
   );
+  const voteCount = listVotes(winner).length;
+  return winner.map((word) => ({
+    ...word,
+    confidence: 100 * (1 - (1 - word.confidence / 100) ** voteCount),
+  }));
 }
 
 /** Combines several passes over one image by a vote on each word. */

@@ -3,6 +3,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { applySksl } from './renderShader';
+import { getImageSize, getLongerSide } from './sizes';
 import type { SkiaScope } from './skiaScope';
 
 interface SquareWindow {
@@ -52,4 +53,13 @@ export function erodeImage(
   squareWindow: SquareWindow,
 ): SkImage {
   return reduceWindows(scope, image, 'min', squareWindow);
+}
+
+/** Reduces a small grayscale image to one pixel. */
+export function findBrightestPixel(scope: SkiaScope, image: SkImage): SkImage {
+  let reduced = image;
+  while (getLongerSide(getImageSize(reduced)) > 1) {
+    reduced = dilateImage(scope, reduced, { side: 8, stride: 8 });
+  }
+  return reduced;
 }

@@ -8,6 +8,7 @@ import { decodeImageFile, writeTemporaryImage } from '../skiaImages';
 import { computePageSize } from './computePageSize';
 import { createWarpShader } from './createWarpShader';
 import { estimatePaper, PAPER_SAMPLE_PIXEL_COUNT } from './estimatePaper';
+import { renderPolarityMap } from './renderPolarityMap';
 import { renderShader } from './renderShader';
 import { createResizeShader } from './shaders';
 import { getImageSize, scaleSizeToArea } from './sizes';
@@ -69,10 +70,13 @@ const createContrastPageShader: PageShaderFactory = async (
     await createGrayscalePageShader(scope, photo, corners, sampleSize),
     sampleSize,
   );
+  const page = await createWarpShader(scope, photo, corners, size);
+  const polarityMap = await renderPolarityMap(scope, page, size);
+  const paper = await estimatePaper(scope, sample, polarityMap);
   return createShadowRemovalShader(
     scope,
-    await createWarpShader(scope, photo, corners, size),
-    createResizeShader(scope, await estimatePaper(scope, sample), size),
+    page,
+    createResizeShader(scope, paper, size),
     HIGH_CONTRAST_CURVE,
   );
 };

@@ -15,9 +15,9 @@ interface SlopeRange {
   count: number;
 }
 
-// About 17 degrees to either side, then a tenth of a degree at a time.
-const COARSE_RANGE: SlopeRange = { center: 0, step: 0.015, count: 41 };
-const FINE_RANGE = { step: 0.002, count: 13 };
+// About 39 degrees to either side, then a tenth of a degree at a time.
+const COARSE_RANGE: SlopeRange = { center: 0, step: 0.02, count: 81 };
+const FINE_RANGE = { step: 0.002, count: 15 };
 const SAMPLES_PER_ROW = 32;
 const MIN_PEAK_TO_MEAN_RATIO = 1.3;
 const MIN_SLOPE = 0.005;

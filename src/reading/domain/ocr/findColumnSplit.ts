@@ -3,6 +3,7 @@ import type { TextBlock } from '@/services/types';
 import type { Row } from './groupIntoRows';
 import {
   getBottom,
+  getCenterY,
   getHeight,
   getLeft,
   getRight,
@@ -40,8 +41,33 @@ function isFarBelow(row: Row, previousRow: Row): boolean {
   );
 }
 
+/** Lines with text on both sides, even if it is set at a different spacing. */
+function findFlankedLines(rows: Row[]): Set<TextBlock> {
+  return new Set(
+    rows.flatMap((row, rowIndex) => {
+      const nearbyLines = rows
+        .slice(Math.max(0, rowIndex - 2), rowIndex + 3)
+        .flat();
+      return row.filter((line) => {
+        const neighbors = nearbyLines.filter(
+          (other) =>
+            Math.abs(getCenterY(other) - getCenterY(line)) < getHeight(other),
+        );
+        return (
+          neighbors.some((other) => getRight(other) <= getLeft(line)) &&
+          neighbors.some((other) => getLeft(other) >= getRight(line))
+        );
+      });
+    }),
+  );
+}
+
 /** The runs of rows that are not interrupted by a line across `gutterX`. */
-function splitAtGutter(rows: Row[], gutterX: number): ColumnSplit[] {
+function splitAtGutter(
+  rows: Row[],
+  gutterX: number,
+  flankedLines: Set<TextBlock>,
+): ColumnSplit[] {
   const splits: ColumnSplit[] = [];
   rows.forEach((row, rowIndex) => {
     const left = row.filter((line) => getRight(line) <= gutterX);
@@ -49,7 +75,7 @@ function splitAtGutter(rows: Row[], gutterX: number): ColumnSplit[] {
     const insets = row.filter(
       (line) => getLeft(line) <= gutterX && getRight(line) > gutterX,
     );
-    if (insets.length > 0 && (left.length === 0 || right.length === 0)) return;
+    if (insets.some((line) => !flankedLines.has(line))) return;
 
     const split = splits.at(-1);
     if (split?.endIndex === rowIndex && !isFarBelow(row, rows[rowIndex - 1])) {
@@ -100,8 +126,9 @@ export function findColumnSplit(
   const countLines = ({ left, right }: ColumnSplit) =>
     left.length + right.length;
 
+  const flankedLines = findFlankedLines(rows);
   const splits = listGutterCandidates(rows, proseLines)
-    .flatMap((gutterX) => splitAtGutter(rows, gutterX))
+    .flatMap((gutterX) => splitAtGutter(rows, gutterX, flankedLines))
     .filter(({ left, right }) => isProseColumn(left) && isProseColumn(right))
     .sort((first, second) => countLines(second) - countLines(first));
   return splits[0] ?? null;

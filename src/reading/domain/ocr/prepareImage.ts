@@ -8,6 +8,7 @@ import {
   composeHomographies,
   getResizeMatrix,
 } from '@/imaging/domain/scan-rendering/homography';
+import { renderPolarityMap } from '@/imaging/domain/scan-rendering/renderPolarityMap';
 import { renderShader } from '@/imaging/domain/scan-rendering/renderShader';
 import {
   createImageShader,
@@ -56,25 +57,46 @@ function getEnlargement(size: Size): number {
   );
 }
 
-async function renderPreparedImage(scope: SkiaScope, input: SkImage) {
-  const needsInversion = await hasLightText(scope, input);
+async function analyzeImage(scope: SkiaScope, input: SkImage) {
+  const inputSize = getImageSize(input);
+  const inputShader = createResizeShader(scope, input, inputSize);
+  const inputPolarityMap = await renderPolarityMap(
+    scope,
+    inputShader,
+    inputSize,
+  );
+  const needsInversion = hasLightText(inputPolarityMap);
   const correctPolarity = (page: SkShader) =>
     needsInversion ? createNegativeShader(scope, page) : page;
 
-  const inputSize = getImageSize(input);
   const sampleSize = scaleSizeToArea(inputSize, PAPER_SAMPLE_PIXEL_COUNT);
   const sampleShader = createGrayscaleShader(
     scope,
     correctPolarity(createResizeShader(scope, input, sampleSize)),
   );
   const sample = await renderShader(scope, sampleShader, sampleSize);
-  const paper = await estimatePaper(scope, sample);
+  const polarityMap = needsInversion
+    ? await renderPolarityMap(scope, correctPolarity(inputShader), inputSize)
+    : inputPolarityMap;
+  const paper = await estimatePaper(scope, sample, polarityMap);
+  return {
+    correctPolarity,
+    paper,
+    skewRadians: await estimateSkew(scope, sample),
+  };
+}
+
+async function renderPreparedImage(scope: SkiaScope, input: SkImage) {
+  const { correctPolarity, paper, skewRadians } = await analyzeImage(
+    scope,
+    input,
+  );
+  const inputSize = getImageSize(input);
   const transform = createPageTransform(
     inputSize,
-    await estimateSkew(scope, sample),
+    skewRadians,
     getEnlargement(inputSize),
   );
-
   const { inputToOutput, outputSize } = transform;
   const paperToOutput = composeHomographies(
     inputToOutput,
