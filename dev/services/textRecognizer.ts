@@ -1,10 +1,10 @@
 import type { TextRecognizer } from '@/services/types';
 
+import { getBlob } from './blobUris';
 import { createTesseractRecognizer } from './tesseractRecognizer';
 
 async function blurImage(uri: string, sigma: number): Promise<Blob> {
-  const response = await fetch(uri);
-  const bitmap = await createImageBitmap(await response.blob());
+  const bitmap = await createImageBitmap(await getBlob(uri));
   const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
   const context = canvas.getContext('2d');
   if (!context) throw new Error('OffscreenCanvas has no 2d context');

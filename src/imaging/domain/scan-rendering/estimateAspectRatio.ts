@@ -15,7 +15,7 @@ const MAX_FOCAL_LENGTH = 3;
 
 // The variance that imprecise corners add to the cosine between the axes,
 // divided by the variance of the squared focal length among phone cameras.
-const PRIOR_WEIGHT = (0.005 / 0.3) ** 2;
+const PRIOR_WEIGHT = (0.015 / 0.3) ** 2;
 
 /**
  * Finds the focal length at which the axes are perpendicular. That equation is

@@ -1,7 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { yieldToEventLoop } from '@/lib/yieldToEventLoop';
-
 import { fillEnclosedRegions } from './fillEnclosedRegions';
 import { findLightText } from './findLightText';
 import { dilateImage, erodeImage, findBrightestPixel } from './morphology';
@@ -59,14 +57,12 @@ export async function estimatePaper(
   polarityMap: SkImage,
 ): Promise<SkImage> {
   const background = removeText(scope, sample);
-  await yieldToEventLoop();
+  await scope.yieldIfDue();
 
   const regions = erodeImage(scope, background, { side: 3, stride: 3 });
-  const surroundings = fillEnclosedRegions(scope, regions);
-  await yieldToEventLoop();
-
+  const surroundings = await fillEnclosedRegions(scope, regions);
   const lightText = findLightText(scope, background, polarityMap);
-  await yieldToEventLoop();
+  await scope.yieldIfDue();
 
   const darkestNearbyRatio = erodeImage(
     scope,

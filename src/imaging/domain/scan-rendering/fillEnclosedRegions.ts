@@ -36,10 +36,14 @@ half4 main(float2 position) {
  * Morphological reconstruction: raises each dark region that does not reach
  * the border of a small grayscale image to the brightness around it.
  */
-export function fillEnclosedRegions(scope: SkiaScope, image: SkImage): SkImage {
+export async function fillEnclosedRegions(
+  scope: SkiaScope,
+  image: SkImage,
+): Promise<SkImage> {
   let marker = applySksl(scope, getBorderMarkerSksl(image), [image]);
   for (let passIndex = 0; passIndex < PASS_COUNT; passIndex++) {
     marker = applySksl(scope, RECONSTRUCTION_SKSL, [marker, image]);
+    await scope.yieldIfDue();
   }
   return marker;
 }

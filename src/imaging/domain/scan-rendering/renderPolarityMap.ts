@@ -59,5 +59,5 @@ export function renderPolarityMap(
     [createGrayscaleShader(scope, page)],
     [pageSize.width / gridSize.width, pageSize.height / gridSize.height],
   );
-  return renderShader(scope, shader, gridSize);
+  return renderShader(scope, shader, gridSize, SAMPLES_PER_SIDE ** 2);
 }

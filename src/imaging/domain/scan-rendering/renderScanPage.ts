@@ -1,6 +1,5 @@
 import type { SkImage, SkShader } from '@shopify/react-native-skia';
 
-import { yieldToEventLoop } from '@/lib/yieldToEventLoop';
 import type { ImageFile, Services } from '@/services/types';
 
 import type { Quad, Rotation, ScanFilter, Size } from '../../types';
@@ -42,9 +41,10 @@ type PageShaderFactory = (
   size: Size,
 ) => Promise<SkShader>;
 
+// A lower white point erases pencil; a higher one shows the paper's grain.
 const HIGH_CONTRAST_CURVE: ToneCurve = {
-  blackPoint: 0.2,
-  whitePoint: 0.92,
+  blackPoint: 0.18,
+  whitePoint: 0.96,
 };
 
 const createGrayscalePageShader: PageShaderFactory = async (
@@ -101,7 +101,7 @@ export function renderScanPage(
 ): Promise<ImageFile> {
   return runInSkiaScope(services.skia, async (scope) => {
     const photo = scope.track(await decodeImageFile(services, page.imageUri));
-    await yieldToEventLoop();
+    await scope.yieldIfDue();
     const corners = rotateCornerOrder(page.corners, page.rotation);
     const size = computePageSize(corners, getImageSize(photo), maxSide);
     const createPageShader = PAGE_SHADER_FACTORIES[page.filter];

@@ -1,6 +1,4 @@
-import type { SkImage, SkShader } from '@shopify/react-native-skia';
-
-import { yieldToEventLoop } from '@/lib/yieldToEventLoop';
+import type { BlendMode, SkImage, SkShader } from '@shopify/react-native-skia';
 
 import type { Size } from '../../types';
 import { renderImage } from '../skiaImages';
@@ -8,15 +6,23 @@ import { createResizeShader, createRuntimeShader } from './shaders';
 import { getImageSize } from './sizes';
 import type { SkiaScope } from './skiaScope';
 
-// Bounds the duration of one synchronous draw call.
-const BAND_PIXEL_COUNT = 150_000;
+// A value of Skia's BlendMode enum. It skips reading the blank destination.
+const BLEND_MODE_SOURCE: BlendMode = 1;
 
-/** Draws in horizontal bands, yielding after each. `scope` owns the image. */
+// Bounds the duration of one synchronous draw call.
+const SAMPLES_PER_BAND = 30_000;
+
+/**
+ * Draws in horizontal bands and yields between them. `samplesPerPixel` is the
+ * cost of a shader that loops. `scope` owns the image.
+ */
 export async function renderShader(
-  { skia, track }: SkiaScope,
+  scope: SkiaScope,
   shader: SkShader,
   { width, height }: Size,
+  samplesPerPixel = 1,
 ): Promise<SkImage> {
+  const { skia, track } = scope;
   const surface = skia.Surface.Make(width, height);
   if (!surface) {
     throw new Error(`Surface.Make failed: width=${width}, height=${height}`);
@@ -25,10 +31,11 @@ export async function renderShader(
     const canvas = surface.getCanvas();
     const paint = track(skia.Paint());
     paint.setShader(shader);
-    const bandHeight = Math.ceil(BAND_PIXEL_COUNT / width);
+    paint.setBlendMode(BLEND_MODE_SOURCE);
+    const bandHeight = Math.ceil(SAMPLES_PER_BAND / samplesPerPixel / width);
     for (let y = 0; y < height; y += bandHeight) {
       canvas.drawRect({ x: 0, y, width, height: bandHeight }, paint);
-      await yieldToEventLoop();
+      await scope.yieldIfDue();
     }
     return track(surface.makeImageSnapshot());
   } finally {

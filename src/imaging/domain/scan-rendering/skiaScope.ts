@@ -1,4 +1,7 @@
+import { yieldToEventLoop } from '@/lib/yieldToEventLoop';
 import type { SkiaApi } from '@/services/types';
+
+const TIME_SLICE_MS = 24;
 
 interface SkiaResource {
   dispose(): void;
@@ -9,6 +12,8 @@ export interface SkiaScope {
   skia: SkiaApi;
   /** Returns `resource`, which is disposed when the scope ends. */
   track<Resource extends SkiaResource>(resource: Resource): Resource;
+  /** Skia calls are synchronous, so long work awaits this between steps. */
+  yieldIfDue(): Promise<void>;
 }
 
 export async function runInSkiaScope<Result>(
@@ -16,12 +21,18 @@ export async function runInSkiaScope<Result>(
   work: (scope: SkiaScope) => Promise<Result>,
 ): Promise<Result> {
   const resources: SkiaResource[] = [];
+  let sliceStartTime = Date.now();
   try {
     return await work({
       skia,
       track(resource) {
         resources.push(resource);
         return resource;
+      },
+      async yieldIfDue() {
+        if (Date.now() - sliceStartTime < TIME_SLICE_MS) return;
+        await yieldToEventLoop();
+        sliceStartTime = Date.now();
       },
     });
   } finally {

@@ -4,9 +4,13 @@ import {
   BYTES_PER_PIXEL,
   readRgbaPixels,
 } from '@/imaging/domain/scan-rendering/readRgbaPixels';
-import { applySksl } from '@/imaging/domain/scan-rendering/renderShader';
+import { renderShader } from '@/imaging/domain/scan-rendering/renderShader';
+import {
+  createResizeShader,
+  createRuntimeShader,
+} from '@/imaging/domain/scan-rendering/shaders';
+import { getImageSize } from '@/imaging/domain/scan-rendering/sizes';
 import type { SkiaScope } from '@/imaging/domain/scan-rendering/skiaScope';
-import { yieldToEventLoop } from '@/lib/yieldToEventLoop';
 
 /** `count` slopes, `step` apart and symmetric around `center`. */
 interface SlopeRange {
@@ -45,16 +49,19 @@ half4 main(float2 position) {
 }
 
 /** A profile alternates most sharply when its slope follows the text lines. */
-function findSharpestSlope(
+async function findSharpestSlope(
   scope: SkiaScope,
   sample: SkImage,
   range: SlopeRange,
 ) {
+  const shader = createRuntimeShader(
+    scope,
+    getProjectionSksl(sample.width(), range),
+    [createResizeShader(scope, sample, getImageSize(sample))],
+  );
+  const size = { width: range.count, height: sample.height() };
   const profiles = readRgbaPixels(
-    applySksl(scope, getProjectionSksl(sample.width(), range), [sample], {
-      width: range.count,
-      height: sample.height(),
-    }),
+    await renderShader(scope, shader, size, SAMPLES_PER_ROW),
   );
   const rowBytes = range.count * BYTES_PER_PIXEL;
   const scores = Array.from({ length: range.count }, (_, slopeIndex) => {
@@ -85,10 +92,9 @@ export async function estimateSkew(
   scope: SkiaScope,
   sample: SkImage,
 ): Promise<number> {
-  const coarse = findSharpestSlope(scope, sample, COARSE_RANGE);
+  const coarse = await findSharpestSlope(scope, sample, COARSE_RANGE);
   if (!coarse.isDistinct) return 0;
-  await yieldToEventLoop();
-  const { slope } = findSharpestSlope(scope, sample, {
+  const { slope } = await findSharpestSlope(scope, sample, {
     ...FINE_RANGE,
     center: coarse.slope,
   });

@@ -96,13 +96,13 @@ function splitAtGutter(
   return splits;
 }
 
-/** Positions just left of the prose lines that have a neighbor on their left. */
+/** The distinct positions just left of prose lines. */
 function listGutterCandidates(
   rows: Row[],
   proseLines: Set<TextBlock>,
 ): number[] {
   const lines = rows
-    .flatMap((row) => row.slice(1))
+    .flat()
     .filter((line) => proseLines.has(line))
     .sort((first, second) => getLeft(first) - getLeft(second));
   const candidates: number[] = [];
