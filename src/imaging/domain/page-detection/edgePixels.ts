@@ -25,14 +25,14 @@ export function getEdgePoint(
 }
 
 /**
- * Returns a function that finds the nearest edge pixel that is parallel to
- * `line` and within `radius` pixels of a position on it, or -1.
+ * Returns a function that tests for an edge pixel that is parallel to `line`
+ * and within `radius` pixels of a position on it.
  */
-export function createEdgeFinder(
+export function createEdgeDetector(
   { edges, width, height }: FeatureMaps,
   line: Line,
   radius: number,
-): (position: number) => number {
+): (position: number) => boolean {
   const { x, y, directionX, directionY } = line;
   const normalAngle =
     ((Math.atan2(directionX, -directionY) / Math.PI + 1) % 1) * HALF_TURN;
@@ -44,17 +44,17 @@ export function createEdgeFinder(
   return (position) => {
     const column = x + directionX * position;
     const row = y + directionY * position;
-    if (column < 0 || row < 0 || column >= width || row >= height) return -1;
+    if (column < 0 || row < 0 || column >= width || row >= height) return false;
     const centerIndex = (row | 0) * width + (column | 0);
     for (let index = 0; index < indexOffsets.length; index++) {
       const pixelIndex = centerIndex + indexOffsets[index];
       if (edges[pixelIndex * 4] >= MIN_EDGE_CONTRAST) {
         const error = Math.abs(edges[pixelIndex * 4 + 1] - normalAngle);
         if (error < MAX_ANGLE_ERROR || error > HALF_TURN - MAX_ANGLE_ERROR) {
-          return pixelIndex;
+          return true;
         }
       }
     }
-    return -1;
+    return false;
   };
 }

@@ -1,14 +1,14 @@
 /**
  * Writes the gradient's magnitude to red and its angle to green. Four bilinear
  * samples form a Sobel kernel, and the structure tensor combines the channels.
- * Chroma is amplified because white paper on a white desk differs mostly in
+ * Chroma counts because white paper on a white desk differs mostly in
  * tint. The square root keeps faint edges distinct in 8 bits.
  */
 export const GRADIENT_SHADER = `
 uniform shader source;
 
 const float PI = 3.14159265;
-const float CHROMA_GAIN = 1.5;
+const float CHROMA_GAIN = 0.8;
 
 float3 toOpponentColor(float3 color) {
   return float3(

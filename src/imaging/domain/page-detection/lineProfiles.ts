@@ -1,69 +1,112 @@
-import { getSurfaceChange } from './colors';
-import { createEdgeFinder } from './edgePixels';
-import { getImageCorners, getSides } from './quads';
-import type { FeatureMaps, Line } from './types';
+import {
+  EDGE_CLEARANCE,
+  getSurfaceChange,
+  getSurfaceColorBeside,
+} from './colors';
+import { createEdgeDetector } from './edgePixels';
+import { getPaperSimilarity } from './paperColor';
+import type { Color, EdgeLine, FeatureMaps, Line } from './types';
 
-const SAMPLE_SPACING = 3;
-const BORDER_SUPPORT = 0.45;
+const SAMPLE_SPACING = 4;
+const SEARCH_RADIUS = 2;
+
+// Support is 1 where a straight edge separates two surfaces. Weaker evidence:
+const CURVED_SUPPORT = 0.9;
 const STROKE_SUPPORT = 0.5;
+const BORDER_SUPPORT = 0.55;
 
-export interface LineProfile {
-  line: Line;
-  isImageBorder: boolean;
-  /** The position along `line` at which the samples start. */
+/** How well each part of a line is supported by an edge in the image. */
+export interface LineProfile extends EdgeLine {
+  /** The positions along `line` at which it enters and leaves the image. */
   startPosition: number;
-  /** Prefix sums of the samples' support, each from 0 to 1. */
+  endPosition: number;
+  /** Prefix sums, so that any stretch is scored in constant time. */
   supportSums: Float32Array;
 }
 
-function createProfile(
+type SupportSampler = (position: number) => number;
+
+/** The image's border can bound the page only where paper reaches it. */
+function createBorderSampler(
   maps: FeatureMaps,
-  line: Line,
-  isImageBorder: boolean,
+  { line }: EdgeLine,
+  paperColor: Color,
+): SupportSampler {
+  return (position) => {
+    const color = getSurfaceColorBeside(maps, line, position, EDGE_CLEARANCE);
+    return BORDER_SUPPORT * getPaperSimilarity(color, paperColor);
+  };
+}
+
+function createEdgeSampler(
+  maps: FeatureMaps,
+  { line, bend }: EdgeLine,
+): SupportSampler {
+  const hasEdge = createEdgeDetector(maps, line, Math.max(SEARCH_RADIUS, bend));
+  const clearance = EDGE_CLEARANCE + bend / 2;
+  const maxSupport = bend > 0 ? CURVED_SUPPORT : 1;
+  return (position) => {
+    if (!hasEdge(position)) return 0;
+    const surfaceChange = getSurfaceChange(
+      getSurfaceColorBeside(maps, line, position, clearance),
+      getSurfaceColorBeside(maps, line, position, -clearance),
+    );
+    return maxSupport * (STROKE_SUPPORT + (1 - STROKE_SUPPORT) * surfaceChange);
+  };
+}
+
+/** The positions at which one coordinate of a line is from 0 to `limit`. */
+function clipCoordinate(origin: number, direction: number, limit: number) {
+  if (direction === 0) return { start: -Infinity, end: Infinity };
+  const crossings = [-origin / direction, (limit - origin) / direction];
+  return { start: Math.min(...crossings), end: Math.max(...crossings) };
+}
+
+function clipToImage({ width, height }: FeatureMaps, line: Line) {
+  const horizontal = clipCoordinate(line.x, line.directionX, width);
+  const vertical = clipCoordinate(line.y, line.directionY, height);
+  return {
+    startPosition: Math.max(horizontal.start, vertical.start),
+    endPosition: Math.min(horizontal.end, vertical.end),
+  };
+}
+
+export function createLineProfile(
+  maps: FeatureMaps,
+  edgeLine: EdgeLine,
+  paperColor: Color,
 ): LineProfile {
-  const findEdge = createEdgeFinder(maps, line, 2);
-  const reach = 0.75 * Math.hypot(maps.width, maps.height);
-  const centerPosition =
-    (maps.width / 2 - line.x) * line.directionX +
-    (maps.height / 2 - line.y) * line.directionY;
-  const startPosition = centerPosition - reach;
-  const sampleCount = Math.ceil((2 * reach) / SAMPLE_SPACING);
+  const { startPosition, endPosition } = clipToImage(maps, edgeLine.line);
+  const sampleCount = Math.ceil((endPosition - startPosition) / SAMPLE_SPACING);
+  const sampleSupport = edgeLine.isImageBorder
+    ? createBorderSampler(maps, edgeLine, paperColor)
+    : createEdgeSampler(maps, edgeLine);
   const supportSums = new Float32Array(sampleCount + 1);
-  let sum = 0;
-  for (let index = 0; index < sampleCount && !isImageBorder; index++) {
+  for (let index = 0; index < sampleCount; index++) {
     const position = startPosition + (index + 0.5) * SAMPLE_SPACING;
-    if (findEdge(position) >= 0) {
-      const surfaceChange = getSurfaceChange(maps, line, position);
-      sum += STROKE_SUPPORT + (1 - STROKE_SUPPORT) * surfaceChange;
-    }
-    supportSums[index + 1] = sum;
+    supportSums[index + 1] = supportSums[index] + sampleSupport(position);
   }
-  return { line, isImageBorder, startPosition, supportSums };
+  return { ...edgeLine, startPosition, endPosition, supportSums };
 }
 
-/** Adds the image's borders, which bound a page that leaves the frame. */
-export function createLineProfiles(
-  maps: FeatureMaps,
-  lines: Line[],
-): LineProfile[] {
-  return [
-    ...lines.map((line) => createProfile(maps, line, false)),
-    ...getSides(getImageCorners(maps)).map(({ line }) =>
-      createProfile(maps, line, true),
-    ),
-  ];
-}
-
-/** The mean support between two positions, given in either order. */
+/**
+ * The mean support from `start` to `end`, in which the part outside the image
+ * has `hiddenSupport`.
+ */
 export function getSupport(
-  { isImageBorder, startPosition, supportSums }: LineProfile,
-  from: number,
-  to: number,
+  { startPosition, endPosition, supportSums }: LineProfile,
+  start: number,
+  end: number,
+  hiddenSupport: number,
 ): number {
-  if (isImageBorder) return BORDER_SUPPORT;
-  const fromIndex = ((from - startPosition) / SAMPLE_SPACING + 0.5) | 0;
-  const toIndex = ((to - startPosition) / SAMPLE_SPACING + 0.5) | 0;
-  return (
-    (supportSums[toIndex] - supportSums[fromIndex]) / (toIndex - fromIndex)
-  );
+  const visibleStart = start > startPosition ? start : startPosition;
+  const visibleEnd = end < endPosition ? end : endPosition;
+  const startIndex =
+    ((visibleStart - startPosition) / SAMPLE_SPACING + 0.5) | 0;
+  const endIndex = ((visibleEnd - startPosition) / SAMPLE_SPACING + 0.5) | 0;
+  if (endIndex <= startIndex) return hiddenSupport;
+  const visibleSupport =
+    (supportSums[endIndex] - supportSums[startIndex]) / (endIndex - startIndex);
+  const visibleFraction = (visibleEnd - visibleStart) / (end - start);
+  return hiddenSupport + (visibleSupport - hiddenSupport) * visibleFraction;
 }

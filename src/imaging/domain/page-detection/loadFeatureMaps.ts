@@ -1,7 +1,18 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
 import type { Services } from '@/services/types';
 
-import { decodeImageFile } from '../skiaImages';
-import { renderFeatureMaps } from './renderFeatureMaps';
+import { readRgbaPixels } from '../scan-rendering/readRgbaPixels';
+import { renderShader } from '../scan-rendering/renderShader';
+import {
+  createResizeShader,
+  createRuntimeShader,
+} from '../scan-rendering/shaders';
+import { getImageSize } from '../scan-rendering/sizes';
+import { runInSkiaScope, type SkiaScope } from '../scan-rendering/skiaScope';
+import { decodeImageFile, renderImage } from '../skiaImages';
+import { GRADIENT_SHADER, THINNING_SHADER } from './edgeShaders';
+import { removeDarkStrokes } from './removeDarkStrokes';
 import type { FeatureMaps } from './types';
 
 export type PageDetectionServices = Pick<
@@ -10,8 +21,43 @@ export type PageDetectionServices = Pick<
 >;
 
 /** The pixel distances in this directory assume a copy of about this size. */
-export const DETECTION_MAX_SIDE = 400;
+export const DETECTION_MAX_SIDE = 480;
 
+function flattenOnWhite({ skia, track }: SkiaScope, image: SkImage): SkImage {
+  return track(
+    renderImage(skia, getImageSize(image), (canvas) => {
+      canvas.clear(skia.Color('white'));
+      canvas.drawImage(image, 0, 0);
+    }),
+  );
+}
+
+function applyShader(
+  scope: SkiaScope,
+  image: SkImage,
+  sksl: string,
+): Promise<SkImage> {
+  const size = getImageSize(image);
+  const source = createResizeShader(scope, image, size);
+  return renderShader(scope, createRuntimeShader(scope, sksl, [source]), size);
+}
+
+async function renderFeatureMaps(
+  scope: SkiaScope,
+  image: SkImage,
+): Promise<FeatureMaps> {
+  const surfaces = await removeDarkStrokes(scope, image);
+  const gradient = await applyShader(scope, image, GRADIENT_SHADER);
+  const edges = await applyShader(scope, gradient, THINNING_SHADER);
+  return {
+    ...getImageSize(image),
+    edges: readRgbaPixels(edges),
+    surfaces: readRgbaPixels(surfaces),
+    pixels: readRgbaPixels(image),
+  };
+}
+
+/** The native part of page detection: every step that touches all pixels. */
 export async function loadFeatureMaps(
   services: PageDetectionServices,
   uri: string,
@@ -23,12 +69,13 @@ export async function loadFeatureMaps(
     { format: 'png', quality: 100 },
   );
   try {
-    const image = await decodeImageFile(services, smallCopy.uri);
-    try {
-      return await renderFeatureMaps(services.skia, image);
-    } finally {
-      image.dispose();
-    }
+    return await runInSkiaScope(services.skia, async (scope) => {
+      const image = await decodeImageFile(services, smallCopy.uri);
+      return renderFeatureMaps(
+        scope,
+        flattenOnWhite(scope, scope.track(image)),
+      );
+    });
   } finally {
     await services.appFiles.deleteTemporaryFile(smallCopy.uri);
   }

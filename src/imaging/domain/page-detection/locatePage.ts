@@ -1,30 +1,56 @@
 import type { Quad } from '../../types';
-import { findLines } from './findLines';
-import { findQuadCandidates } from './findQuadCandidates';
+import { findCurvedLines } from './findCurvedLines';
+import { findOutlines } from './findOutlines';
 import { findSegments } from './findSegments';
-import { createLineProfiles } from './lineProfiles';
-import { getSignedArea, startAtTopLeft } from './quads';
-import type { FeatureMaps, QuadCandidate } from './types';
+import { findStraightLines } from './findStraightLines';
+import { findInkSamples } from './ink';
+import { isPageContent } from './isPageContent';
+import { isPlausiblePage } from './isPlausiblePage';
+import { createLineProfile } from './lineProfiles';
+import { estimateCentralPaperColor } from './paperColor';
+import {
+  clampToFractions,
+  getImageCorners,
+  getSides,
+  isConvexClockwise,
+  startAtTopLeft,
+} from './quads';
+import { sampleAppearance } from './sampleAppearance';
+import { scoreCandidate, type ScoredCandidate } from './scoreCandidate';
+import { selectCandidates } from './selectCandidates';
+import { selectBest } from './statistics';
+import type { EdgeLine, FeatureMaps } from './types';
 
-const MIN_OUTLINE_SCORE = 0.45;
-
-function scoreCandidate({ corners, outlineScore }: QuadCandidate): number {
-  return outlineScore * getSignedArea(corners) ** 0.15;
+function findEdgeLines(maps: FeatureMaps): EdgeLine[] {
+  const segments = findSegments(maps);
+  const imageBorders = getSides(getImageCorners(maps)).map(({ line }) => ({
+    line,
+    bend: 0,
+    isImageBorder: true,
+  }));
+  return [
+    ...findStraightLines(segments),
+    ...findCurvedLines(segments),
+    ...imageBorders,
+  ];
 }
 
-function clampFraction(value: number): number {
-  return Math.min(1, Math.max(0, value));
+export function findCandidates(maps: FeatureMaps): ScoredCandidate[] {
+  const paperColor = estimateCentralPaperColor(maps);
+  const profiles = findEdgeLines(maps).map((edgeLine) =>
+    createLineProfile(maps, edgeLine, paperColor),
+  );
+  const candidates = selectCandidates(maps, findOutlines(maps, profiles));
+  const inkSamples = findInkSamples(maps);
+  return candidates.map((candidate) =>
+    scoreCandidate(maps, sampleAppearance(maps, inkSamples, candidate)),
+  );
 }
 
 /** The JavaScript part of page detection. Corners are fractions of the image. */
 export function locatePage(maps: FeatureMaps): Quad | null {
-  const profiles = createLineProfiles(maps, findLines(findSegments(maps)));
-  const [best] = findQuadCandidates(maps, profiles).sort(
-    (first, second) => scoreCandidate(second) - scoreCandidate(first),
-  );
-  if (!best || best.outlineScore < MIN_OUTLINE_SCORE) return null;
-  return startAtTopLeft(best.corners).map(([x, y]) => [
-    clampFraction(x / maps.width),
-    clampFraction(y / maps.height),
-  ]) as Quad;
+  const [best] = selectBest(findCandidates(maps), 1, ({ score }) => score);
+  if (!best || !isPlausiblePage(best) || isPageContent(maps, best)) return null;
+  const corners = clampToFractions(startAtTopLeft(best.corners), maps);
+  return isConvexClockwise(corners) ? corners : null;
 }

@@ -1,5 +1,11 @@
 import type { Point, Quad, Size } from '../../types';
-import { createLine, getDistance, getOffset } from './lines';
+import {
+  createLine,
+  getCrossingPosition,
+  getDistance,
+  getLinePoint,
+  getOffset,
+} from './lines';
 import type { Line } from './types';
 
 export interface Side {
@@ -32,6 +38,67 @@ export function getSignedArea(polygon: Point[]): number {
   }, 0);
 }
 
+/** The corners at which each of four lines meets the previous one. */
+export function intersectSides(lines: Line[]): Quad {
+  return lines.map((line, index) =>
+    getLinePoint(line, getCrossingPosition(line, lines[(index + 3) % 4])),
+  ) as Quad;
+}
+
+export function isConvexClockwise(corners: Quad): boolean {
+  return corners.every(
+    (corner, index) =>
+      getSignedArea([
+        corner,
+        corners[(index + 1) % 4],
+        corners[(index + 2) % 4],
+      ]) > 0,
+  );
+}
+
+export function getAreaFraction(
+  corners: Quad,
+  { width, height }: Size,
+): number {
+  return getSignedArea(corners) / (width * height);
+}
+
+/** From the quad's center to the image's center, in fractions of the image. */
+export function getCenterDistance(
+  corners: Quad,
+  { width, height }: Size,
+): number {
+  const center = getQuadPoint(corners, 0.5, 0.5);
+  return Math.hypot(center[0] / width - 0.5, center[1] / height - 0.5);
+}
+
+function interpolate(start: Point, end: Point, fraction: number): Point {
+  return [
+    start[0] + (end[0] - start[0]) * fraction,
+    start[1] + (end[1] - start[1]) * fraction,
+  ];
+}
+
+/** Bilinear interpolation. `x` and `y` are fractions of the quad. */
+export function getQuadPoint(corners: Quad, x: number, y: number): Point {
+  return interpolate(
+    interpolate(corners[0], corners[1], x),
+    interpolate(corners[3], corners[2], x),
+    y,
+  );
+}
+
+/** The cell centers of a `gridSize` by `gridSize` grid over a quad. */
+export function getGridPoints(corners: Quad, gridSize: number): Point[] {
+  const fractions = Array.from(
+    { length: gridSize },
+    (_, index) => (index + 0.5) / gridSize,
+  );
+  return fractions.flatMap((x) =>
+    fractions.map((y) => getQuadPoint(corners, x, y)),
+  );
+}
+
 /** The distance to the nearest side of a clockwise quad; negative outside. */
 export function getDepth(sides: Side[], point: Point): number {
   return sides.reduce(
@@ -45,4 +112,12 @@ export function startAtTopLeft(corners: Quad): Quad {
   const directions = getSides(corners).map((side) => side.line.directionX);
   const topIndex = directions.indexOf(Math.max(...directions));
   return corners.map((_, index) => corners[(topIndex + index) % 4]) as Quad;
+}
+
+export function clampToFractions(corners: Quad, { width, height }: Size): Quad {
+  const clampFraction = (value: number) => Math.min(1, Math.max(0, value));
+  return corners.map(([x, y]) => [
+    clampFraction(x / width),
+    clampFraction(y / height),
+  ]) as Quad;
 }

@@ -50,7 +50,7 @@ export function traceEdgeChains(
 ): Point[][] {
   const { width, height } = maps;
   const minContrast = MIN_EDGE_CONTRAST;
-  const edges = maps.edges.slice();
+  const edges = new Uint8Array(maps.edges);
   // An empty first column keeps a chain from wrapping into the next row.
   for (let row = 0; row < height; row++) edges[row * width * 4] = 0;
 

@@ -1,20 +1,20 @@
 import type { Quad, Size } from '../../types';
 
-/** Two RGBA bitmaps of the same size that Skia derives from a photo. */
+/** RGBA bitmaps that Skia derives from a photo. */
 export interface FeatureMaps extends Size {
   /**
    * Edges, one pixel wide. Red is the contrast, or 0 off an edge. Green is the
    * angle of the normal, where 0 to 255 spans 0 to π. Blue is the subpixel
    * offset along the normal, where 0 to 255 spans -0.5 to 0.5.
    */
-  edges: Uint8Array;
+  edges: ArrayLike<number>;
   /**
    * The photo without thin dark strokes, so that text has the color of its
-   * paper.
+   * paper. It has half the width and height, rounded up.
    */
-  surfaces: Uint8Array;
+  surfaces: ArrayLike<number>;
   /** The unmodified photo. */
-  pixels: Uint8Array;
+  pixels: ArrayLike<number>;
 }
 
 /** An infinite line through (x, y). The direction is a unit vector. */
@@ -25,13 +25,22 @@ export interface Line {
   directionY: number;
 }
 
+/** A line that may carry one side of the page. */
+export interface EdgeLine {
+  line: Line;
+  /** How many pixels a curved edge deviates from `line`. 0 when straight. */
+  bend: number;
+  /** The image's own borders bound a page that leaves the frame. */
+  isImageBorder: boolean;
+}
+
 export type Color = [red: number, green: number, blue: number];
 
 export interface QuadCandidate {
   /** Clockwise, in pixels of the feature maps, from any corner. */
   corners: Quad;
-  /** How many sides are borders of the image instead of edges in it. */
-  borderSideCount: number;
+  /** Each runs from the corner with the same index to the next corner. */
+  edgeLines: EdgeLine[];
   /** 1 when edges cover all four sides and end at the corners. */
   outlineScore: number;
 }

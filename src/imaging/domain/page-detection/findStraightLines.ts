@@ -1,13 +1,13 @@
 import type { Segment } from './findSegments';
 import { addMoments, fitLine, getAngleSine, getOffset } from './lines';
-import type { Line } from './types';
+import type { EdgeLine, Line } from './types';
 
-const MAX_SEGMENT_COUNT = 200;
-const MAX_LINE_COUNT = 44;
+const MAX_LINE_COUNT = 52;
 /** Keeps stripes and rows of text from displacing every other line. */
 const MAX_PARALLEL_LINE_COUNT = 16;
 const MAX_PARALLEL_SINE = 0.12;
-const MAX_MERGE_OFFSET = 1.5;
+const MAX_OFFSET_BEFORE_REFIT = 5;
+const MAX_OFFSET_AFTER_REFIT = 1.5;
 
 type SegmentGroup = Pick<Segment, 'moments' | 'line' | 'weight'> & {
   /** The heaviest member, which the group's line must stay on. */
@@ -16,8 +16,8 @@ type SegmentGroup = Pick<Segment, 'moments' | 'line' | 'weight'> & {
 
 function isOnLine(line: Line, { start, end }: Segment): boolean {
   return (
-    Math.abs(getOffset(line, start)) < MAX_MERGE_OFFSET &&
-    Math.abs(getOffset(line, end)) < MAX_MERGE_OFFSET
+    Math.abs(getOffset(line, start)) < MAX_OFFSET_AFTER_REFIT &&
+    Math.abs(getOffset(line, end)) < MAX_OFFSET_AFTER_REFIT
   );
 }
 
@@ -27,7 +27,8 @@ function areParallel(first: Line, second: Line): boolean {
 
 /** Returns false, and leaves `group` unchanged, unless both are collinear. */
 function tryAddSegment(group: SegmentGroup, segment: Segment): boolean {
-  if (Math.abs(getOffset(group.line, segment.start)) > 5) return false;
+  if (Math.abs(getOffset(group.line, segment.start)) > MAX_OFFSET_BEFORE_REFIT)
+    return false;
   if (!areParallel(group.line, segment.line)) return false;
   const moments = addMoments(group.moments, segment.moments);
   const line = fitLine(moments);
@@ -38,25 +39,25 @@ function tryAddSegment(group: SegmentGroup, segment: Segment): boolean {
   return true;
 }
 
-function sortByWeight<Item extends { weight: number }>(items: Item[]): Item[] {
-  return [...items].sort((first, second) => second.weight - first.weight);
-}
-
-/** Joins collinear segments across gaps and returns the most evident lines. */
-export function findLines(segments: Segment[]): Line[] {
+/**
+ * Joins collinear segments across gaps and returns the heaviest lines.
+ * `segments` are sorted by descending weight.
+ */
+export function findStraightLines(segments: Segment[]): EdgeLine[] {
   const groups: SegmentGroup[] = [];
-  for (const segment of sortByWeight(segments).slice(0, MAX_SEGMENT_COUNT)) {
+  for (const segment of segments) {
     if (!groups.some((group) => tryAddSegment(group, segment))) {
       const { moments, line, weight } = segment;
       groups.push({ moments, line, weight, anchor: segment });
     }
   }
 
+  groups.sort((first, second) => second.weight - first.weight);
   const lines: Line[] = [];
-  for (const { line } of sortByWeight(groups)) {
+  for (const { line } of groups) {
     const parallelLines = lines.filter((other) => areParallel(line, other));
     if (parallelLines.length < MAX_PARALLEL_LINE_COUNT) lines.push(line);
     if (lines.length === MAX_LINE_COUNT) break;
   }
-  return lines;
+  return lines.map((line) => ({ line, bend: 0, isImageBorder: false }));
 }
