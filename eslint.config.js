@@ -97,7 +97,7 @@ module.exports = defineConfig([
       'ios/',
       'dist/',
       'dev/dist/',
-      'dev/public/',
+      'dev/public/vendor/',
       'bench/output/',
       '**/.expo/',
     ],

@@ -13,7 +13,6 @@ const ICONS = [
   { name: 'icon.png', size: 1024, logoSize: 940, background: PAPER },
   { name: 'adaptive-icon.png', size: 1024, logoSize: ADAPTIVE_LOGO_SIZE },
   { name: 'splash.png', size: 1024, logoSize: 1024 },
-  { name: 'favicon.png', size: 64, logoSize: 64, background: PAPER },
 ];
 
 async function generateIcons() {

@@ -1,4 +1,4 @@
-import { asyncStorageStore } from '@/services/portable/asyncStorageStore';
+import { asyncStorageStore } from '@/services/asyncStorageStore';
 import type { Services, SkiaApi } from '@/services/types';
 
 import { browserAppFiles } from './appFiles';

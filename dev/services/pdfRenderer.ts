@@ -1,4 +1,4 @@
-import { encodeCanvas } from './imageCodec';
+import { transcodeInWorker } from './imageCodec';
 import { createPdfiumRenderer } from './pdfiumRenderer';
 import { browserSourceReader } from './sourceReader';
 
@@ -9,11 +9,8 @@ export const browserPdfRenderer = createPdfiumRenderer({
     return PDFiumLibrary.init({ wasmUrl: '/vendor/pdfium.wasm' });
   },
   encodeBitmap: ({ data, width, height }, encoding) =>
-    encodeCanvas({ width, height }, encoding, (context) =>
-      context.putImageData(
-        new ImageData(new Uint8ClampedArray(data), width, height),
-        0,
-        0,
-      ),
+    transcodeInWorker(
+      new ImageData(new Uint8ClampedArray(data), width, height),
+      encoding,
     ),
 });

@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 
-import { reencodeImage } from '@/services/portable/reencodeImage';
 import type { ImageCodec, ImageEncoding, ImageFile } from '@/services/types';
 
 import { deleteTemporaryFile } from './cache';
 import { withProviderErrors } from './providerErrors';
+import { reencodeImage } from './reencodeImage';
 
 /** Subsamples while decoding, so the full-size bitmap is never allocated. */
 async function downscaleImage(

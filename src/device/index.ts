@@ -1,7 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
 import { Platform } from 'react-native';
 
-import { asyncStorageStore } from '@/services/portable/asyncStorageStore';
+import { asyncStorageStore } from '@/services/asyncStorageStore';
 import type { Services } from '@/services/types';
 
 import { androidOutputStorage } from './androidOutputStorage';

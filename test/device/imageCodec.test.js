@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
 
 import { imageCodec } from '@/device/imageCodec';
-import { reencodeImage } from '@/services/portable/reencodeImage';
+import { reencodeImage } from '@/device/reencodeImage';
 
 import { readSandboxFile, writeSandboxFile } from './support/nativeFileSystem';
 
-jest.mock('@/services/portable/reencodeImage', () => ({
+jest.mock('@/device/reencodeImage', () => ({
   reencodeImage: jest.fn(),
 }));
 

@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import type { ImageEncoding, ImageFile } from '../types';
+import type { ImageEncoding, ImageFile } from '@/services/types';
 
 type ImageSource = Parameters<typeof ImageManipulator.manipulate>[0];
 
