@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { FieldRow } from './FieldRow';
 import type { Option, SingleChoiceProps } from './types';
 
 interface CardOption<Value> extends Option<Value> {
@@ -17,43 +18,46 @@ export function ChoiceCards<Value>({
   onChange,
 }: SingleChoiceProps<Value, CardOption<Value>>) {
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      className="flex-row flex-wrap gap-2"
-    >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Pressable
-            key={option.label}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={option.label}
-            accessibilityHint={option.description}
-            onPress={() => onChange(option.value)}
-            className={clsx(
-              'min-h-11 min-w-[30%] max-w-full grow items-center justify-center rounded-md border p-2 active:opacity-60',
-              isSelected
-                ? 'border-accent bg-accent-tint'
-                : 'border-line bg-card',
-            )}
-          >
-            {option.preview}
-            <AppText
-              variant="captionStrong"
-              tone={isSelected ? 'accent' : 'default'}
+    <View role="radiogroup" aria-label={label}>
+      <FieldRow>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Pressable
+              key={option.label}
+              role="radio"
+              aria-checked={isSelected}
+              aria-label={option.label}
+              accessibilityHint={option.description}
+              onPress={() => onChange(option.value)}
+              className={clsx(
+                'min-h-11 grow items-center justify-center rounded-md border p-1.5 active:opacity-60',
+                isSelected
+                  ? 'border-accent bg-accent-tint'
+                  : 'border-line bg-card',
+              )}
             >
-              {option.label}
-            </AppText>
-            {option.description !== undefined && (
-              <AppText variant="caption" tone="faint">
-                {option.description}
+              {option.preview}
+              <AppText
+                variant="captionStrong"
+                tone={isSelected ? 'accent' : 'default'}
+                className="w-full text-center"
+              >
+                {option.label}
               </AppText>
-            )}
-          </Pressable>
-        );
-      })}
+              {option.description !== undefined && (
+                <AppText
+                  variant="caption"
+                  tone="faint"
+                  className="w-full text-center"
+                >
+                  {option.description}
+                </AppText>
+              )}
+            </Pressable>
+          );
+        })}
+      </FieldRow>
     </View>
   );
 }

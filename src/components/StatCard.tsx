@@ -18,7 +18,7 @@ export function StatCard({ label, count, tone }: Props) {
       accessible
       role="group"
       aria-label={`${label}: ${formatInteger(count)}`}
-      className="min-w-[45%] max-w-full grow items-center rounded-md border border-line bg-card p-3"
+      className="w-[45%] grow items-center rounded-md border border-line bg-card p-3"
     >
       <AppText variant="display" tone={tone}>
         {formatInteger(count)}

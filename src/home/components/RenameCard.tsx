@@ -13,8 +13,7 @@ export function RenameCard({ onPress }: Props) {
   return (
     <Pressable
       role="button"
-      aria-label={title}
-      accessibilityHint={description}
+
       onPress={onPress}
       className="gap-2 rounded-lg bg-content p-5 active:opacity-80"
     >

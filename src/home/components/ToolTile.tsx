@@ -19,8 +19,7 @@ export function ToolTile({ toolId, onPress }: Props) {
   return (
     <Pressable
       role="button"
-      aria-label={title}
-      accessibilityHint={description}
+
       onPress={onPress}
       className="max-w-full grow flex-row items-center gap-2.5 rounded-md border border-line bg-card py-3 pl-2.5 active:bg-inset"
       style={{ width: MIN_TILE_WIDTH * fontScale }}

@@ -9,7 +9,7 @@ export function SearchableSwitch({ value, onChange }: Props) {
   return (
     <SwitchRow
       title="Searchable text"
-      description="Lets you search and copy what the pages say"
+      description="Search and copy what the pages say"
       value={value}
       onChange={onChange}
     />
