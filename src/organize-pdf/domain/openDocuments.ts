@@ -25,6 +25,7 @@ async function openDocument(
   services: PdfServices,
   file: PickedFile,
   otherDocuments: OpenDocument[],
+  signal: AbortSignal,
 ): Promise<OpenDocument> {
   const pdf = await openPickedPdf(services, file, {
     maxBytes: MAX_ORGANIZE_BYTES - sumSizeBytes(otherDocuments),
@@ -40,7 +41,7 @@ async function openDocument(
         `Over the ${formatInteger(MAX_ORGANIZE_PAGES)}-page total limit`,
       );
     }
-    const source = await loadSourcePdf(services.sourceReader, pdf);
+    const source = await loadSourcePdf(services.sourceReader, pdf, signal);
     // Otherwise the thumbnails would show other pages than those that are copied.
     if (source.pageCount !== pdf.pageCount) {
       throw createDamagedPdfError(
@@ -65,7 +66,12 @@ export async function openDocuments(
   const documents: OpenDocument[] = [];
   const rejections = await collectRejections(files, context, async (file) => {
     documents.push(
-      await openDocument(services, file, [...currentDocuments, ...documents]),
+      await openDocument(
+        services,
+        file,
+        [...currentDocuments, ...documents],
+        signal,
+      ),
     );
   });
   return { documents, rejections };

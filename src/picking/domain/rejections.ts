@@ -35,9 +35,9 @@ export async function collectRejections<File extends Pick<PickedFile, 'name'>>(
       index / files.length,
       `File ${index + 1} of ${files.length}`,
     );
-    await acceptFile(file).catch((error) =>
-      rejections.push(createRejection(file.name, error)),
-    );
+    await acceptFile(file).catch((error) => {
+      if (!signal.aborted) rejections.push(createRejection(file.name, error));
+    });
   }
   return rejections;
 }

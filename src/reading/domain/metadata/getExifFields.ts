@@ -26,10 +26,9 @@ function getLocation(exif: ExifValues): CaptureFields['location'] {
   if (coordinates.some(isNonZeroCoordinate)) return 'present';
   if (exif.GPSLatitude === undefined) return 'absent';
 
-  // Android zeroes every GPS value. A camera without a fix still writes a
-  // version, a status, a hemisphere or a denominator.
-  const otherValues = [exif.GPSVersionID, exif.GPSStatus, exif.GPSLatitudeRef];
-  const isRedacted = [...coordinates, ...otherValues].every(isZeroedOrMissing);
+  // Android also zeroes the denominators and the status. A camera without a fix
+  // writes one of them.
+  const isRedacted = [...coordinates, exif.GPSStatus].every(isZeroedOrMissing);
   return isRedacted ? 'redacted' : 'absent';
 }
 
