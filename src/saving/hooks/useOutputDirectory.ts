@@ -4,11 +4,10 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import * as v from 'valibot';
 
 import { queryKeys } from '@/lib/queryKeys';
 import type { DirectoryListing } from '@/naming/types';
-import { readSetting, useSaveSetting, type Setting } from '@/preferences';
+import { readSetting, useSaveSetting } from '@/preferences';
 import {
   useServices,
   type OutputDirectory,
@@ -16,8 +15,7 @@ import {
 } from '@/services';
 
 import { readDirectoryListing } from '../domain/directoryListing';
-
-const directorySchema = v.object({ uri: v.string(), name: v.string() });
+import { createDirectorySetting } from '../domain/directorySetting';
 
 export type OutputDirectoryState = ReturnType<typeof useOutputDirectory>;
 
@@ -39,11 +37,7 @@ function getListingOptions(
 export function useOutputDirectory(settingKey: string) {
   const { outputStorage, store } = useServices();
   const queryClient = useQueryClient();
-  const setting: Setting<OutputDirectory | null> = {
-    key: settingKey,
-    schema: directorySchema,
-    defaultValue: null,
-  };
+  const setting = createDirectorySetting(settingKey);
   const saveDirectory = useSaveSetting(setting);
 
   // Without persistent access, the query cache remembers it for this process.
