@@ -45,7 +45,7 @@ test.each([
   'Settings',
 ])('%s opens from Home', async (name) => {
   await render(<RootComponent />);
-  await tapButtons(new RegExp(`^${name}`));
+  await tapButtons(name);
 
   expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
 });

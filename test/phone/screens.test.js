@@ -20,7 +20,7 @@ function stubPicker(methodName, names, bytes) {
 async function selectGalleryPhotos(names, bytes) {
   stubPicker('pickGalleryImages', names, bytes);
   await render(<App services={services} />);
-  await tapButtons(/^Batch Rename/, 'Choose photos');
+  await tapButtons('Batch Rename', 'Choose photos');
 }
 
 describe('a location that Android redacted', () => {
@@ -63,7 +63,7 @@ test('a rule that needs a hidden name leads to "Browse files"', async () => {
   services.filePicker.behavior.hidesGalleryNames = true;
   stubPicker('pickDocuments', ['Old Tram.jpg']);
   await selectGalleryPhotos(['1000000033.jpg']);
-  await tapButtons('Next', 'Load preset', /^Web-safe names/, 'Browse files');
+  await tapButtons('Next', 'Load preset', 'Web-safe names', 'Browse files');
 
   expect(await screen.findByText('old-tram.jpg')).toBeOnTheScreen();
 });
@@ -104,7 +104,7 @@ test('a screen that crashes offers a way back to Home', async () => {
   services.appFiles.listNames = () =>
     Promise.reject(new Error('listing failed'));
   await render(<App services={services} />);
-  await tapButtons(/^Scanner/, 'Back to Home');
+  await tapButtons('Scanner', 'Back to Home');
 
   expect(await screen.findByText('No recent jobs')).toBeOnTheScreen();
 });
