@@ -34,18 +34,27 @@ function hasEntry(directoryUri: string, name: string): boolean {
   );
 }
 
+/** Every file in an unreachable directory appears not to exist. */
+function assertDirectoryExists(directoryUri: string): void {
+  if (!new Directory(directoryUri).exists) {
+    throw new Error('The folder is no longer available');
+  }
+}
+
 // The file first exists after `copyFrom`: `File.copy` fails on an existing
 // entry, whereas `File.create` would remove it.
 function createFile(directoryUri: string, name: string): NewFile {
   const file = new File(joinUri(directoryUri, name));
-  let isOwnFile = false;
+  let copyState: 'none' | 'started' | 'finished' = 'none';
   return {
     copyFrom: withProviderErrors(async (sourceUri) => {
+      assertDirectoryExists(directoryUri);
       if (hasEntry(directoryUri, name)) {
         throw new Error(`${name} already exists`);
       }
+      copyState = 'started';
       await new File(sourceUri).copy(file);
-      isOwnFile = true;
+      copyState = 'finished';
     }),
     // A copy is never renamed, and `file.name` may be decomposed (NFD).
     readInfo: withProviderErrors(() => ({
@@ -53,8 +62,15 @@ function createFile(directoryUri: string, name: string): NewFile {
       sizeBytes: getFileSize(file),
     })),
     discard: withProviderErrors(() => {
-      if (isOwnFile && file.exists) file.delete();
-      isOwnFile = false;
+      if (copyState === 'none') return;
+      assertDirectoryExists(directoryUri);
+      // After a failed copy, the file is either partial or another app's, so it
+      // is reported and not deleted.
+      if (copyState === 'started' && file.exists) {
+        throw new Error(`${name} exists after a failed copy`);
+      }
+      if (copyState === 'finished' && file.exists) file.delete();
+      copyState = 'none';
     }),
   };
 }

@@ -1,3 +1,5 @@
+import { Directory } from 'expo-file-system';
+
 import { iosOutputStorage as storage } from '@/device/iosOutputStorage';
 
 import {
@@ -65,13 +67,35 @@ test('discard deletes the copy', async () => {
   expect(readSandboxFile('output/a.jpg')).toBeNull();
 });
 
-test('discard keeps a file that took the name during the copy', async () => {
+test('discard reports and keeps a file that exists after a failed copy', async () => {
   const file = await createFile('a.jpg');
   const pendingCopy = file.copyFrom(SOURCE_URI);
   writeSandboxFile('output/a.jpg', 'existing');
   await expect(pendingCopy).rejects.toThrow();
-  await file.discard();
+  await expect(file.discard()).rejects.toThrow('exists after a failed copy');
   expect(readSandboxFile('output/a.jpg')).toBe('existing');
+});
+
+test('discard resolves when a failed copy left no file', async () => {
+  const file = await createFile('a.jpg');
+  await expect(file.copyFrom(getSandboxUri('missing.jpg'))).rejects.toThrow();
+  await expect(file.discard()).resolves.toBeUndefined();
+});
+
+test('discard rejects when the directory is unreachable after a copy', async () => {
+  const file = await createFile('a.jpg');
+  await file.copyFrom(SOURCE_URI);
+  new Directory(DIRECTORY_URI).delete();
+  await expect(file.discard()).rejects.toThrow('no longer available');
+});
+
+test('discard resolves when the directory was unreachable before the copy', async () => {
+  const file = await createFile('a.jpg');
+  new Directory(DIRECTORY_URI).delete();
+  await expect(file.copyFrom(SOURCE_URI)).rejects.toThrow(
+    'no longer available',
+  );
+  await expect(file.discard()).resolves.toBeUndefined();
 });
 
 test('a second discard keeps a file that reused the name', async () => {
