@@ -39,6 +39,8 @@ export function WebPageView({
       incognito
       thirdPartyCookiesEnabled={false}
       mediaCapturePermissionGrantType="deny"
+      // On Android, the patched library shows this in place of any download.
+      lackPermissionToDownloadMessage="Files can’t be downloaded here"
       onNavigationStateChange={(state) =>
         onNavigate({ url: state.url, canGoBack: state.canGoBack })
       }
