@@ -5,7 +5,7 @@ import type { Color, FeatureMaps, Line } from './types';
 /** Colors are sampled this many pixels from an edge, clear of its blur. */
 export const EDGE_CLEARANCE = 4;
 
-/** White paper on a white desk differs mostly in tint. */
+/** Higher than for edges, since surfaces have less chroma noise than pixels. */
 const CHROMA_GAIN = 1.5;
 
 // Two surfaces differ when their distance exceeds the sum of the sensor's

@@ -1,6 +1,7 @@
 import type { Quad } from '../../types';
 import { loadFeatureMaps, type PageDetectionServices } from './loadFeatureMaps';
 import { locatePage } from './locatePage';
+import { runStages } from './runStages';
 
 /**
  * Resolves to the page's corners as fractions of the upright image, or to null
@@ -10,5 +11,6 @@ export async function detectPageCorners(
   services: PageDetectionServices,
   uri: string,
 ): Promise<Quad | null> {
-  return locatePage(await loadFeatureMaps(services, uri));
+  const maps = await loadFeatureMaps(services, uri);
+  return runStages(locatePage(maps));
 }

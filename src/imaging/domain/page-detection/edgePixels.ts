@@ -6,8 +6,8 @@ export const MIN_EDGE_CONTRAST = 2;
 /** The encoded angle that equals π, and therefore 0 for an undirected edge. */
 export const HALF_TURN = 255;
 
-/** About 17°. */
-const MAX_ANGLE_ERROR = 24;
+/** About 20°. */
+const MAX_ANGLE_ERROR = 28;
 
 /** The subpixel location of the edge at `pixelIndex`. */
 export function getEdgePoint(

@@ -1,8 +1,8 @@
 /**
  * Writes the gradient's magnitude to red and its angle to green. Four bilinear
  * samples form a Sobel kernel, and the structure tensor combines the channels.
- * Chroma counts because white paper on a white desk differs mostly in
- * tint. The square root keeps faint edges distinct in 8 bits.
+ * Chroma counts because white paper on a white desk differs mostly in tint.
+ * The square root keeps faint edges distinct in 8 bits.
  */
 export const GRADIENT_SHADER = `
 uniform shader source;

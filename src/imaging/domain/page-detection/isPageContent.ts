@@ -1,112 +1,80 @@
 // When a page fills the image, its tables, pictures and panels are the best
 // rectangles in it. Cropping to one would discard the rest of the page.
-import { getLuminance, getSurfaceChange, getSurfaceColor } from './colors';
-import { getPaperSimilarity } from './paperColor';
-import { getDepth, getGridPoints, getImageCorners } from './quads';
+import { getLuminance } from './colors';
+import { measureSurroundings, type Surroundings } from './measureSurroundings';
 import type { ScoredCandidate } from './scoreCandidate';
-import { getMean, selectBest } from './statistics';
 import type { FeatureMaps } from './types';
 
-const GRID_SIZE = 16;
+const MAX_TILT_DEGREES = { screenshot: 0.1, scan: 3 };
+const MIN_LUMINANCE = { paper: 130, scannedPaper: 215, pureWhite: 250 };
+const MIN_UNIFORMITY = { paper: 0.7, scannedPaper: 0.95 };
 
-const MAX_SCREENSHOT_TILT_DEGREES = 0.1;
-const MAX_SCAN_TILT_DEGREES = 3;
-const MIN_PAPER_LUMINANCE = 130;
-const MIN_SCANNED_PAPER_LUMINANCE = 215;
+/** The more a quad resembles a page's layout, the more contrast it needs. */
+const MIN_PAGE_CONTRAST = { tilted: 0.25, upright: 0.5, cutOff: 0.7 };
 
-interface Surroundings {
-  /** The largest angle between a side and the nearest axis of the image. */
-  tiltDegrees: number;
-  /** The mean surface change across the outline, from 0 to 1. */
-  contrast: number;
-  /** The luminance just inside the outline over that just outside it. */
-  brightnessRatio: number;
-  /** The median luminance just outside the outline. */
-  luminance: number;
-  /** 1 when one material extends from the outline to the image's borders. */
-  uniformity: number;
-}
+const MAX_PICTURE_BRIGHTNESS_RATIO = 0.88;
+const MIN_DARK_BACKGROUND_RATIO = 1.15;
+const MAX_STRAY_INK_SHARE = 0.2;
 
-function measureSurroundings(
-  maps: FeatureMaps,
-  { sides }: ScoredCandidate,
-): Surroundings {
-  const samples = sides.flatMap((side) =>
-    side.isImageBorder ? [] : side.samples,
-  );
-  const insideColors = samples.map(({ inside }) => inside);
-  const outsideColors = samples.map(({ outside }) => outside);
-  const medianIndex = Math.floor(samples.length / 2);
-  const medianColor = selectBest(outsideColors, samples.length, getLuminance)[
-    medianIndex
-  ];
-  const similarities = getGridPoints(getImageCorners(maps), GRID_SIZE)
-    .filter((point) => getDepth(sides, point) < 0)
-    .map((point) =>
-      getPaperSimilarity(getSurfaceColor(maps, ...point), medianColor),
+type Evidence = Surroundings & ScoredCandidate;
+
+/** A table or a text block has the same paper on both sides of its outline. */
+function isTableOrText({
+  brightnessRatio,
+  contrast,
+  cues,
+  tiltDegrees,
+}: Evidence): boolean {
+  const isUpright = tiltDegrees < MAX_TILT_DEGREES.scan;
+  if (cues.borderSideCount > 0) {
+    return (
+      contrast < MIN_PAGE_CONTRAST.cutOff || (isUpright && brightnessRatio < 1)
     );
-  const tiltSines = sides.map(({ line }) =>
-    Math.min(Math.abs(line.directionX), Math.abs(line.directionY)),
+  }
+  return contrast < MIN_PAGE_CONTRAST[isUpright ? 'upright' : 'tilted'];
+}
+
+function isPictureBesideText(evidence: Evidence): boolean {
+  return (
+    evidence.luminance > MIN_LUMINANCE.paper &&
+    evidence.uniformity > MIN_UNIFORMITY.paper &&
+    evidence.brightnessRatio < MAX_PICTURE_BRIGHTNESS_RATIO &&
+    evidence.cues.inkShareCutOff > MAX_STRAY_INK_SHARE
   );
-  return {
-    tiltDegrees: (Math.asin(Math.max(...tiltSines)) * 180) / Math.PI,
-    contrast: getMean(
-      samples.map(({ inside, outside }) => getSurfaceChange(inside, outside)),
-    ),
-    brightnessRatio:
-      getMean(insideColors.map(getLuminance)) /
-      getMean(outsideColors.map(getLuminance)),
-    luminance: getLuminance(medianColor),
-    uniformity: getMean(similarities),
-  };
 }
 
-/** A table or a block of text has the same paper on both sides of its outline. */
-function isTableOrText(
-  { contrast, tiltDegrees }: Surroundings,
-  { cues }: ScoredCandidate,
-): boolean {
-  if (cues.borderSideCount > 0) return contrast < 0.7;
-  return contrast < (tiltDegrees < MAX_SCAN_TILT_DEGREES ? 0.5 : 0.25);
-}
-
-function isPictureBesideText(
-  { brightnessRatio, luminance, uniformity }: Surroundings,
-  { cues }: ScoredCandidate,
-): boolean {
-  const isOnPaper = luminance > MIN_PAPER_LUMINANCE && uniformity > 0.7;
-  return isOnPaper && brightnessRatio < 0.88 && cues.inkShareCutOff > 0.2;
-}
-
-/** No photographed desk is as bright and evenly lit as scanned paper. */
+/** A photographed desk is rarely as bright and evenly lit as scanned paper. */
 function isPictureOnScan({
   brightnessRatio,
   luminance,
   tiltDegrees,
   uniformity,
-}: Surroundings): boolean {
+}: Evidence): boolean {
   const isOnScannedPaper =
-    luminance > MIN_SCANNED_PAPER_LUMINANCE && uniformity > 0.95;
-  const isOnPureWhite = luminance > 250;
+    luminance > MIN_LUMINANCE.pureWhite ||
+    (luminance > MIN_LUMINANCE.scannedPaper &&
+      uniformity > MIN_UNIFORMITY.scannedPaper);
   return (
-    (isOnScannedPaper || isOnPureWhite) &&
+    isOnScannedPaper &&
     brightnessRatio < 1 &&
-    tiltDegrees < MAX_SCAN_TILT_DEGREES
+    tiltDegrees < MAX_TILT_DEGREES.scan
   );
 }
 
 /** Only software aligns a rectangle exactly with the pixel grid. */
-function isScreenshotPanel(
-  { brightnessRatio, tiltDegrees }: Surroundings,
-  { cues, paperColor }: ScoredCandidate,
-): boolean {
+function isScreenshotPanel({
+  brightnessRatio,
+  cues,
+  paperColor,
+  tiltDegrees,
+}: Evidence): boolean {
   const isWholePageOnDarkBackground =
     cues.borderSideCount === 0 &&
-    cues.inkShareCutOff < 0.2 &&
-    brightnessRatio > 1.15 &&
-    getLuminance(paperColor) > MIN_PAPER_LUMINANCE;
+    cues.inkShareCutOff <= MAX_STRAY_INK_SHARE &&
+    brightnessRatio > MIN_DARK_BACKGROUND_RATIO &&
+    getLuminance(paperColor) > MIN_LUMINANCE.paper;
   return (
-    tiltDegrees < MAX_SCREENSHOT_TILT_DEGREES && !isWholePageOnDarkBackground
+    tiltDegrees < MAX_TILT_DEGREES.screenshot && !isWholePageOnDarkBackground
   );
 }
 
@@ -115,11 +83,11 @@ export function isPageContent(
   maps: FeatureMaps,
   candidate: ScoredCandidate,
 ): boolean {
-  const surroundings = measureSurroundings(maps, candidate);
+  const evidence = { ...candidate, ...measureSurroundings(maps, candidate) };
   return (
-    isTableOrText(surroundings, candidate) ||
-    isPictureBesideText(surroundings, candidate) ||
-    isPictureOnScan(surroundings) ||
-    isScreenshotPanel(surroundings, candidate)
+    isTableOrText(evidence) ||
+    isPictureBesideText(evidence) ||
+    isPictureOnScan(evidence) ||
+    isScreenshotPanel(evidence)
   );
 }

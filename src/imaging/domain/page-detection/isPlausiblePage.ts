@@ -1,6 +1,6 @@
 import type { ScoredCandidate } from './scoreCandidate';
 
-const MIN_CLEAR_SCORE = -8;
+const MIN_CLEAR_SCORE = -9;
 const MIN_FAINT_SCORE = -20;
 const MIN_BLANK_AREA_FRACTION = 0.07;
 const MIN_INK_PRESENCE = 0.15;

@@ -21,7 +21,9 @@ export type PageDetectionServices = Pick<
 >;
 
 /** The pixel distances in this directory assume a copy of about this size. */
-export const DETECTION_MAX_SIDE = 480;
+const DETECTION_MAX_SIDE = 480;
+
+const SHADER_SAMPLES_PER_PIXEL = 4;
 
 function flattenOnWhite({ skia, track }: SkiaScope, image: SkImage): SkImage {
   return track(
@@ -39,7 +41,12 @@ function applyShader(
 ): Promise<SkImage> {
   const size = getImageSize(image);
   const source = createResizeShader(scope, image, size);
-  return renderShader(scope, createRuntimeShader(scope, sksl, [source]), size);
+  return renderShader(
+    scope,
+    createRuntimeShader(scope, sksl, [source]),
+    size,
+    SHADER_SAMPLES_PER_PIXEL,
+  );
 }
 
 async function renderFeatureMaps(

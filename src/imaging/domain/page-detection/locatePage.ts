@@ -16,41 +16,50 @@ import {
   startAtTopLeft,
 } from './quads';
 import { sampleAppearance } from './sampleAppearance';
-import { scoreCandidate, type ScoredCandidate } from './scoreCandidate';
+import { scoreCandidate } from './scoreCandidate';
 import { selectCandidates } from './selectCandidates';
 import { selectBest } from './statistics';
-import type { EdgeLine, FeatureMaps } from './types';
+import type { EdgeLine, FeatureMaps, QuadCandidate } from './types';
 
-function findEdgeLines(maps: FeatureMaps): EdgeLine[] {
-  const segments = findSegments(maps);
-  const imageBorders = getSides(getImageCorners(maps)).map(({ line }) => ({
+function getImageBorders(maps: FeatureMaps): EdgeLine[] {
+  return getSides(getImageCorners(maps)).map(({ line }) => ({
     line,
     bend: 0,
     isImageBorder: true,
   }));
-  return [
-    ...findStraightLines(segments),
-    ...findCurvedLines(segments),
-    ...imageBorders,
-  ];
 }
 
-export function findCandidates(maps: FeatureMaps): ScoredCandidate[] {
-  const paperColor = estimateCentralPaperColor(maps);
-  const profiles = findEdgeLines(maps).map((edgeLine) =>
-    createLineProfile(maps, edgeLine, paperColor),
-  );
-  const candidates = selectCandidates(maps, findOutlines(maps, profiles));
+/** A rejected winner gives null, since the runner-up is usually a part of it. */
+function choosePage(
+  maps: FeatureMaps,
+  candidates: QuadCandidate[],
+): Quad | null {
   const inkSamples = findInkSamples(maps);
-  return candidates.map((candidate) =>
+  const scoredCandidates = candidates.map((candidate) =>
     scoreCandidate(maps, sampleAppearance(maps, inkSamples, candidate)),
   );
-}
-
-/** The JavaScript part of page detection. Corners are fractions of the image. */
-export function locatePage(maps: FeatureMaps): Quad | null {
-  const [best] = selectBest(findCandidates(maps), 1, ({ score }) => score);
+  const [best] = selectBest(scoredCandidates, 1, ({ score }) => score);
   if (!best || !isPlausiblePage(best) || isPageContent(maps, best)) return null;
   const corners = clampToFractions(startAtTopLeft(best.corners), maps);
   return isConvexClockwise(corners) ? corners : null;
+}
+
+/**
+ * The JavaScript part of page detection: edge pixels to segments, lines,
+ * outlines and finally corners, as fractions of the image. It is pure, and
+ * yields between stages so that its caller can keep the screen responsive.
+ */
+export function* locatePage(maps: FeatureMaps): Generator<void, Quad | null> {
+  const segments = findSegments(maps);
+  yield;
+  const paperColor = estimateCentralPaperColor(maps);
+  const profiles = [
+    ...findStraightLines(segments),
+    ...findCurvedLines(segments),
+    ...getImageBorders(maps),
+  ].map((edgeLine) => createLineProfile(maps, edgeLine, paperColor));
+  yield;
+  const outlines = findOutlines(maps, profiles);
+  yield;
+  return choosePage(maps, selectCandidates(maps, outlines));
 }

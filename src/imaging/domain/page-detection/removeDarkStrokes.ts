@@ -1,7 +1,5 @@
 import type { BlendMode, SkImage } from '@shopify/react-native-skia';
 
-import { yieldToEventLoop } from '@/lib/yieldToEventLoop';
-
 import type { Point } from '../../types';
 import { getImageSize, scaleSize } from '../scan-rendering/sizes';
 import type { SkiaScope } from '../scan-rendering/skiaScope';
@@ -41,7 +39,7 @@ const PASSES = [
  * surface, blending shifted copies is faster than Skia's morphology filters.
  */
 export async function removeDarkStrokes(
-  { skia, track }: SkiaScope,
+  { skia, track, yieldIfDue }: SkiaScope,
   image: SkImage,
 ): Promise<SkImage> {
   const paint = track(skia.Paint());
@@ -56,7 +54,7 @@ export async function removeDarkStrokes(
         for (const [x, y] of shifts) canvas.drawImage(source, x, y, paint);
       }),
     );
-    await yieldToEventLoop();
+    await yieldIfDue();
   }
   return result;
 }

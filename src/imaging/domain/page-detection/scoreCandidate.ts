@@ -10,7 +10,10 @@ import type {
 } from './sampleAppearance';
 import { getMean, saturate } from './statistics';
 
-/** Evidence for a page is positive, and evidence against it is negative. */
+/**
+ * Evidence for a page is positive, and evidence against it is negative. The
+ * values are rounded from a softmax regression over labeled photos and scenes.
+ */
 const CUE_WEIGHTS = {
   logOutlineScore: 27,
   logAreaFraction: 2.2,

@@ -11,11 +11,11 @@ import { selectBest } from './statistics';
 import type { QuadCandidate } from './types';
 
 const MAX_OUTLINE_COUNT = 800;
-const MAX_CANDIDATE_COUNT = 40;
+const MAX_CANDIDATE_COUNT = 50;
 const MAX_BORDER_SIDE_COUNT = 2;
 const MIN_AREA_FRACTION = 0.025;
 /** A mild preference for large quads over the cells and pictures in them. */
-const AREA_EXPONENT = 0.15;
+const AREA_EXPONENT = 0.1;
 
 function createCandidate({ profiles, score }: Outline): QuadCandidate {
   const corners = intersectSides(profiles.map(({ line }) => line));

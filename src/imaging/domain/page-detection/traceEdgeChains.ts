@@ -16,7 +16,9 @@ function followEdge(
   forwardStride: number,
   sideStride: number,
 ): number[] {
+  // Without a JIT, each use of an import is a property lookup.
   const minContrast = MIN_EDGE_CONTRAST;
+  const halfTurn = HALF_TURN;
   const pixelIndices: number[] = [];
   let meanAngle = edges[seedIndex * 4 + 1];
   let currentIndex = seedIndex;
@@ -26,9 +28,9 @@ function followEdge(
     for (let side = -1; side <= 1; side++) {
       const index = currentIndex + forwardStride + side * sideStride;
       if (edges[index * 4] >= minContrast) {
+        const difference = edges[index * 4 + 1] - meanAngle;
         const deviation =
-          ((edges[index * 4 + 1] - meanAngle + 2.5 * HALF_TURN) % HALF_TURN) -
-          HALF_TURN / 2;
+          difference - halfTurn * Math.round(difference / halfTurn);
         if (deviation * deviation < nextDeviation * nextDeviation) {
           nextIndex = index;
           nextDeviation = deviation;
@@ -43,6 +45,22 @@ function followEdge(
   }
 }
 
+/** The pixel indices of the edge through `seedIndex`, in order. */
+function traceChain(
+  edges: Uint8Array,
+  width: number,
+  seedIndex: number,
+): number[] {
+  edges[seedIndex * 4] = 0;
+  const normalAngle = edges[seedIndex * 4 + 1] / HALF_TURN;
+  const isHorizontal = normalAngle > 0.25 && normalAngle < 0.75;
+  const forwardStride = isHorizontal ? 1 : width;
+  const sideStride = isHorizontal ? width : 1;
+  const after = followEdge(edges, seedIndex, forwardStride, sideStride);
+  const before = followEdge(edges, seedIndex, -forwardStride, sideStride);
+  return before.reverse().concat(seedIndex, after);
+}
+
 /** Links edge pixels into ordered chains of nearly constant direction. */
 export function traceEdgeChains(
   maps: FeatureMaps,
@@ -55,19 +73,15 @@ export function traceEdgeChains(
   for (let row = 0; row < height; row++) edges[row * width * 4] = 0;
 
   const chains: Point[][] = [];
-  const pixelCount = width * height;
-  for (let seedIndex = 0; seedIndex < pixelCount; seedIndex++) {
-    if (edges[seedIndex * 4] < minContrast) continue;
-    edges[seedIndex * 4] = 0;
-    const normalAngle = edges[seedIndex * 4 + 1] / HALF_TURN;
-    const isHorizontal = normalAngle > 0.25 && normalAngle < 0.75;
-    const forwardStride = isHorizontal ? 1 : width;
-    const sideStride = isHorizontal ? width : 1;
-    const after = followEdge(edges, seedIndex, forwardStride, sideStride);
-    const before = followEdge(edges, seedIndex, -forwardStride, sideStride);
-    if (before.length + 1 + after.length >= minPointCount) {
-      const pixelIndices = before.reverse().concat(seedIndex, after);
-      chains.push(pixelIndices.map((index) => getEdgePoint(maps, index)));
+  for (let row = 0; row < height; row++) {
+    // Every long enough chain crosses a grid with this spacing.
+    const stride = row % minPointCount === 0 ? 1 : minPointCount;
+    const endIndex = (row + 1) * width;
+    for (let index = row * width; index < endIndex; index += stride) {
+      if (edges[index * 4] < minContrast) continue;
+      const chain = traceChain(edges, width, index);
+      if (chain.length < minPointCount) continue;
+      chains.push(chain.map((pixelIndex) => getEdgePoint(maps, pixelIndex)));
     }
   }
   return chains;
