@@ -1,4 +1,4 @@
-import type { Bbox, Line, Page } from 'tesseract.js';
+import type { Bbox, Line, Page, Word } from 'tesseract.js';
 
 import type { TextBlock } from '@/services/types';
 
@@ -17,19 +17,39 @@ export type WordLine = RecognizedWord[];
 // In line heights. The phone engines also end a line at a wide gap.
 const MAX_WORD_GAP = 2;
 
+const LINE_TO_WORD_HEIGHT_RATIO = 1.25;
+
+export const ALPHANUMERIC_PATTERN = /[\p{L}\d]/u;
+
+/** The upper median, or undefined without values. */
+export function findMedian(values: number[]): number | undefined {
+  const sortedValues = [...values].sort((first, second) => first - second);
+  return sortedValues[Math.floor(values.length / 2)];
+}
+
+/** Tesseract's own row height can be twice too large on a line of capitals. */
+function measureLineHeight(words: Word[]): number | undefined {
+  return findMedian(
+    words
+      .filter(({ text }) => ALPHANUMERIC_PATTERN.test(text))
+      .map(({ bbox }) => LINE_TO_WORD_HEIGHT_RATIO * (bbox.y1 - bbox.y0)),
+  );
+}
+
 function listWords(
   { words, baseline, rowAttributes }: Line,
   passIndex: number,
 ): RecognizedWord[] {
   const slope =
     (baseline.y1 - baseline.y0) / Math.max(1, baseline.x1 - baseline.x0);
+  const lineHeight = measureLineHeight(words) ?? rowAttributes.rowHeight;
   return words
     .map(({ text, confidence, bbox }) => ({
       ...bbox,
       text: text.trim(),
       confidence,
       baselineY: baseline.y0 + slope * (bbox.x0 - baseline.x0),
-      lineHeight: rowAttributes.rowHeight,
+      lineHeight,
       passIndex,
     }))
     .filter(({ text }) => text !== '');

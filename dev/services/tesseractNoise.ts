@@ -1,6 +1,7 @@
 // Tesseract reads characters into rules, barcodes and textures. The phone
 // engines detect text first and do not.
 import {
+  ALPHANUMERIC_PATTERN,
   getMeanConfidence,
   type RecognizedWord,
   type WordLine,
@@ -15,7 +16,6 @@ const MAX_FRAGMENT_LENGTH = 2;
 const MIN_RELIABLE_WORD_FRACTION = 0.1;
 
 const WORD_PATTERN = /[\p{L}\d]{3}|\d[.,:]?\d/u;
-const ALPHANUMERIC_PATTERN = /[\p{L}\d]/u;
 const RULE_PATTERN = /^[|_~]+$/;
 
 function isReliableWord({ text, confidence }: RecognizedWord): boolean {

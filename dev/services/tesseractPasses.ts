@@ -4,6 +4,7 @@ import type { TextBlock } from '@/services/types';
 
 import {
   convertToTextBlock,
+  findMedian,
   getMeanConfidence,
   listWordLines,
   type WordLine,
@@ -20,6 +21,7 @@ const SINGLE_BLOCK = '6' as PSM;
 
 const CLEAN_PROSE_CONFIDENCE = 88;
 const CLEAN_PROSE_WORDS_PER_LINE = 5;
+const MAX_SLOPE_RANGE = 0.02;
 
 // In line heights. A blur joins the broken strokes of thermal and faded print.
 const BLUR_SIGMAS = [0.035, 0.055, 0.07];
@@ -53,17 +55,27 @@ function isCleanProse(lines: WordLine[]): boolean {
   );
 }
 
+function hasConvergingLines(lines: WordLine[]): boolean {
+  const slopes = lines
+    .filter((line) => line.length >= CLEAN_PROSE_WORDS_PER_LINE)
+    .map((line) => {
+      const [first, last] = [line[0], line[line.length - 1]];
+      return (last.baselineY - first.baselineY) / (last.x0 - first.x0);
+    });
+  return Math.max(...slopes) - Math.min(...slopes) > MAX_SLOPE_RANGE;
+}
+
 function getMedianLineHeight(lines: WordLine[]): number {
-  const heights = removeNoise(lines)
-    .flat()
-    .map(({ lineHeight }) => lineHeight)
-    .sort((first, second) => first - second);
-  return heights[Math.floor(heights.length / 2)] ?? DEFAULT_LINE_HEIGHT;
+  const words = removeNoise(lines).flat();
+  return (
+    findMedian(words.map(({ lineHeight }) => lineHeight)) ?? DEFAULT_LINE_HEIGHT
+  );
 }
 
 /**
- * Layout analysis finds the columns of prose but skips parts of receipts and
- * tables, so those are read again as a single block, at several blurs.
+ * Layout analysis finds the columns of prose but skips parts of receipts,
+ * tables and pages in perspective. Those are read again as a single block, at
+ * several blurs.
  */
 export async function recognizeLines(
   worker: Worker,
@@ -72,7 +84,7 @@ export async function recognizeLines(
 ): Promise<TextBlock[]> {
   const firstPass = await runPass(worker, uri, AUTOMATIC_LAYOUT, 0);
   const passes = [firstPass];
-  if (!isCleanProse(firstPass)) {
+  if (!isCleanProse(firstPass) || hasConvergingLines(firstPass)) {
     const lineHeight = getMedianLineHeight(firstPass);
     for (const relativeSigma of BLUR_SIGMAS) {
       const image = await blurImage(

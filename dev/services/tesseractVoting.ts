@@ -98,7 +98,7 @@ function selectReading(group: RecognizedWord[]): RecognizedWord[] {
 
 /** Combines several passes over one image by a vote on each word. */
 export function mergePasses(passes: WordLine[][]): WordLine[] {
-  return alignLines(passes).map((words) =>
-    groupOverlappingWords(words).flatMap(selectReading),
-  );
+  return alignLines(passes)
+    .map((words) => groupOverlappingWords(words).flatMap(selectReading))
+    .sort(([first], [second]) => first.baselineY - second.baselineY);
 }
