@@ -10,8 +10,10 @@ const MIN_LUMINANCE = { paper: 130, scannedPaper: 215, pureWhite: 250 };
 const MIN_UNIFORMITY = { paper: 0.7, scannedPaper: 0.95 };
 
 /** The more a quad resembles a page's layout, the more contrast it needs. */
-const MIN_PAGE_CONTRAST = { tilted: 0.25, upright: 0.5, cutOff: 0.7 };
+const MIN_PAGE_CONTRAST = { default: 0.25, printLike: 0.5, cutOff: 0.7 };
 
+/** Ink only darkens paper. The excess over 1 allows for vignetting. */
+const MAX_PRINT_BRIGHTNESS_RATIO = 1.02;
 const MAX_PICTURE_BRIGHTNESS_RATIO = 0.88;
 const MIN_DARK_BACKGROUND_RATIO = 1.15;
 const MAX_STRAY_INK_SHARE = 0.2;
@@ -31,7 +33,9 @@ function isTableOrText({
       contrast < MIN_PAGE_CONTRAST.cutOff || (isUpright && brightnessRatio < 1)
     );
   }
-  return contrast < MIN_PAGE_CONTRAST[isUpright ? 'upright' : 'tilted'];
+  const resemblesPrint =
+    isUpright && brightnessRatio < MAX_PRINT_BRIGHTNESS_RATIO;
+  return contrast < MIN_PAGE_CONTRAST[resemblesPrint ? 'printLike' : 'default'];
 }
 
 function isPictureBesideText(evidence: Evidence): boolean {
