@@ -24,7 +24,7 @@ const CLEAN_PROSE_WORDS_PER_LINE = 5;
 const MAX_SLOPE_RANGE = 0.02;
 
 // In line heights. A blur joins the broken strokes of thermal and faded print.
-const BLUR_SIGMAS = [0.035, 0.055, 0.07];
+const BLUR_SIGMAS = [0.03, 0.045, 0.06];
 const DEFAULT_LINE_HEIGHT = 24;
 const MIN_SIGMA = 0.3;
 
