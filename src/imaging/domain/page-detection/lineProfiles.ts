@@ -11,7 +11,7 @@ const SAMPLE_SPACING = 4;
 const SEARCH_RADIUS = 2;
 
 // Support is 1 where a straight edge separates two surfaces. Weaker evidence:
-const CURVED_SUPPORT = 0.9;
+const CURVED_SUPPORT = 0.8;
 const STROKE_SUPPORT = 0.5;
 const BORDER_SUPPORT = 0.55;
 
