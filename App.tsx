@@ -3,17 +3,18 @@ import './global.css';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ToastProvider } from '@/components';
+import {
+  KeyboardSafeArea,
+  TapGuardProvider,
+  ToastProvider,
+} from '@/components';
 import { createQueryClient } from '@/lib/queryClient';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { ServicesContext, type Services } from '@/services';
 import { TaskProvider } from '@/tasks';
-
-const FILL_STYLE = { flex: 1 };
 
 interface Props {
   services: Services;
@@ -27,14 +28,15 @@ export function App({ services }: Props) {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <StatusBar style="dark" />
-            {/* Edge-to-edge Android does not resize for the keyboard either. */}
-            <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
+            <KeyboardSafeArea>
               <ToastProvider>
                 <TaskProvider>
-                  <AppNavigation />
+                  <TapGuardProvider>
+                    <AppNavigation />
+                  </TapGuardProvider>
                 </TaskProvider>
               </ToastProvider>
-            </KeyboardAvoidingView>
+            </KeyboardSafeArea>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </QueryClientProvider>

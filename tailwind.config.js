@@ -37,10 +37,14 @@ module.exports = {
       borderRadius: mapValues(radiusTokens, (radius) => `${radius}px`),
       maxWidth: { content: `${MAX_CONTENT_WIDTH}px` },
       fontFamily: mapValues(fontTokens, (family) => [family]),
-      fontSize: mapValues(textSizeTokens, ({ fontSize, lineHeight }) => [
-        `${fontSize}px`,
-        `${lineHeight}px`,
-      ]),
+      fontSize: {
+        ...mapValues(textSizeTokens, ({ fontSize, lineHeight }) => [
+          `${fontSize}px`,
+          `${lineHeight}px`,
+        ]),
+        // A line height pushes the text of an iOS input off center.
+        input: `${textSizeTokens.body.fontSize}px`,
+      },
       letterSpacing: { overline: '1.6px' },
     },
   },

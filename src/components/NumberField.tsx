@@ -15,6 +15,7 @@ interface Props {
 }
 
 export function NumberField({ label, value, range, hint, onChange }: Props) {
+  const [valueAtFocus, setValueAtFocus] = useState(value);
   // Typed text is shown until `value` is changed from outside this field.
   const [edit, setEdit] = useState({ value, text: String(value) });
   if (edit.value !== value) setEdit({ value, text: String(value) });
@@ -27,9 +28,10 @@ export function NumberField({ label, value, range, hint, onChange }: Props) {
   }
 
   function handleChangeText(text: string) {
-    const number = parseValue(text);
-    setEdit({ value: number ?? value, text });
-    if (number !== null) onChange(number);
+    // Otherwise typing an invalid "10" would leave its valid prefix "1" applied.
+    const number = parseValue(text) ?? valueAtFocus;
+    setEdit({ value: number, text });
+    if (number !== value) onChange(number);
   }
 
   return (
@@ -39,6 +41,7 @@ export function NumberField({ label, value, range, hint, onChange }: Props) {
       value={edit.text}
       inputMode="numeric"
       returnKeyType="done"
+      onFocus={() => setValueAtFocus(value)}
       onChangeText={handleChangeText}
       error={
         parseValue(edit.text) === null

@@ -1,11 +1,10 @@
 import clsx from 'clsx';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import DraggableFlatList, {
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
 
-import { MIN_TARGET_SIZE, SCREEN_PADDING } from '@/design-system';
 import { playDragFeedback } from '@/lib/haptics';
 
 import type { DragControls } from './DragHandle';
@@ -19,9 +18,8 @@ interface Props<Item> {
   footer?: ReactNode;
 }
 
-// Only the column of handles starts the pan gesture, so the rest still scrolls.
-const DRAG_AREA = { right: 0, width: SCREEN_PADDING + MIN_TARGET_SIZE + 1 };
-const DRAG_ACTIVATION_DISTANCE = 5;
+// The pan gesture competes with scrolling, which starts after about 10 points.
+const ACTIVATION_DISTANCES = { dragging: 5, idle: 20 };
 const DROP_ANIMATION = {
   damping: 40,
   stiffness: 900,
@@ -38,6 +36,7 @@ export function ReorderableList<Item extends { id: string }>({
   header,
   footer,
 }: Props<Item>) {
+  const [dragState, setDragState] = useState<'idle' | 'dragging'>('idle');
   const renderItem = useCallback(
     ({ item, drag, getIndex, isActive }: RenderItemParams<Item>) => {
       const index = getIndex() ?? 0;
@@ -68,13 +67,16 @@ export function ReorderableList<Item extends { id: string }>({
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={renderItem}
-      onDragBegin={playDragFeedback}
+      onDragBegin={() => {
+        setDragState('dragging');
+        playDragFeedback();
+      }}
       onPlaceholderIndexChange={playDragFeedback}
       onDragEnd={({ from, to }) => {
+        setDragState('idle');
         if (from !== to && items[from] && items[to]) onMove(from, to);
       }}
-      dragHitSlop={DRAG_AREA}
-      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      activationDistance={ACTIVATION_DISTANCES[dragState]}
       animationConfig={DROP_ANIMATION}
       containerStyle={CONTAINER_STYLE}
       windowSize={9}

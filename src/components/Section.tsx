@@ -18,7 +18,11 @@ export function Section({ title, detail, children }: Props) {
           {title}
         </AppText>
         {detail !== undefined && (
-          <AppText variant="caption" tone="faint" aria-live="polite">
+          <AppText
+            variant="caption"
+            tone="faint"
+            accessibilityLiveRegion="polite"
+          >
             {detail}
           </AppText>
         )}

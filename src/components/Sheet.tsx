@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 import { FormScope } from './FormScope';
 import { useAnnouncement } from './hooks/useAnnouncement';
 import { useBackPress } from './hooks/useBackPress';
+import { useTapGuard } from './hooks/useTapGuard';
 import { IconButton } from './IconButton';
 import { SheetBackground } from './SheetBackground';
 
@@ -27,11 +28,17 @@ export function Sheet({ title, onClose, children }: Props) {
   useAnnouncement(title);
   // A field behind the sheet would otherwise keep receiving input.
   useEffect(() => Keyboard.dismiss(), []);
+  const blockTouches = useTapGuard();
+  useEffect(() => {
+    blockTouches();
+    return blockTouches;
+  }, [blockTouches]);
 
   return (
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onClose}
       className="absolute inset-0 bg-scrim"

@@ -30,7 +30,7 @@ export function TextField({ label, hint, error = null, ...inputProps }: Props) {
         placeholderTextColor={colorTokens.content.faint}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         className={clsx(
-          'w-full rounded-sm border bg-page px-3 py-2 font-sans text-body text-content',
+          'w-full rounded-sm border bg-page px-3 py-2 font-sans text-input text-content',
           inputProps.multiline ? 'h-36' : 'min-h-11',
           error === null ? 'border-line-strong' : 'border-danger',
         )}

@@ -8,6 +8,7 @@ export const queryKeys = {
   interruptedWrite: ['interruptedWrite'],
   scanDraft: ['scanDraft'],
   outputDirectory: (settingKey: string) => ['outputDirectory', settingKey],
+  allDirectoryNames: ['directoryNames'],
   directoryNames: (uri: string | undefined) => ['directoryNames', uri],
   temporaryImages: ['temporaryImage'],
   temporaryImage: (identity: unknown[]) => ['temporaryImage', ...identity],

@@ -3,12 +3,15 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
+import { useTapGuard } from '@/components';
+
 import { CrashScreen } from './CrashScreen';
 import { RootStack } from './RootStack';
 import { useStartupComplete } from './useStartupComplete';
 
 export function AppNavigation() {
   const isStartupComplete = useStartupComplete();
+  const blockTouches = useTapGuard();
   useEffect(() => {
     if (isStartupComplete) SplashScreen.hide();
   }, [isStartupComplete]);
@@ -17,7 +20,7 @@ export function AppNavigation() {
   // Resetting the boundary mounts a new container, which starts on Home.
   return (
     <ErrorBoundary FallbackComponent={CrashScreen}>
-      <NavigationContainer>
+      <NavigationContainer onStateChange={blockTouches}>
         <RootStack />
       </NavigationContainer>
     </ErrorBoundary>

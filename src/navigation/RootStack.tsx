@@ -2,15 +2,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { HomeRoute } from '@/screens/HomeRoute';
 
-import { STACK_OPTIONS } from './stackOptions';
+import { useStackOptions } from './useStackOptions';
 import type { RootRoutes } from './types';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
 /** Each tool and its libraries are evaluated only when the tool first opens. */
 export function RootStack() {
+  const stackOptions = useStackOptions();
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="home" component={HomeRoute} />
       <Stack.Screen
         name="settings"

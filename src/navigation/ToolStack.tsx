@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { ResultScreen, type JobResult, type ToolScreenProps } from '@/saving';
 
-import { STACK_OPTIONS } from './stackOptions';
+import { useStackOptions } from './useStackOptions';
 import type { ToolRoutes } from './types';
 
 const Stack = createNativeStackNavigator<ToolRoutes>();
@@ -16,8 +16,9 @@ interface Props {
 /** The routes of a tool that is one screen followed by the result. */
 export function ToolStack({ onExit, renderTool }: Props) {
   const [result, setResult] = useState<JobResult | null>(null);
+  const stackOptions = useStackOptions();
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="tool">
         {({ navigation }) =>
           renderTool({

@@ -1,9 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import { PAGE_LIST_STATE } from '@/navigation/stackOptions';
 import type { ScannerRoutes } from '@/navigation/types';
 import { CameraScreen } from '@/scanner';
+
+/** The page list with nothing under it, so that Back leads Home. */
+export const PAGE_LIST_STATE = { routes: [{ name: 'pages' as const }] };
 
 export function CameraRoute({
   navigation,

@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { NO_SWIPE_BACK, STACK_OPTIONS } from '@/navigation/stackOptions';
+import { useStackOptions } from '@/navigation/useStackOptions';
 import type { RenameRoutes, RootRouteProps } from '@/navigation/types';
 import {
   RenamePreviewScreen,
@@ -18,9 +18,10 @@ export function RenameRoute({
 }: RootRouteProps<'rename'>) {
   // Unlike goBack, popTo does the same when a double tap calls it twice.
   const openHome = () => rootNavigation.popTo('home');
+  const stackOptions = useStackOptions();
   return (
     <RenameProvider historyId={route.params?.historyId}>
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name="select">
           {({ navigation }) => (
             <SelectPhotosScreen
@@ -45,7 +46,7 @@ export function RenameRoute({
             />
           )}
         </Stack.Screen>
-        <Stack.Screen name="result" options={NO_SWIPE_BACK}>
+        <Stack.Screen name="result">
           {({ navigation }) => (
             <RenameResultScreen
               onOpenPreview={() => navigation.popTo('preview')}

@@ -1,10 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import {
-  NO_SWIPE_BACK,
-  PAGE_LIST_STATE,
-  STACK_OPTIONS,
-} from '@/navigation/stackOptions';
+import { useStackOptions } from '@/navigation/useStackOptions';
 import type { RootRouteProps, ScannerRoutes } from '@/navigation/types';
 import {
   CropScreen,
@@ -15,7 +11,7 @@ import {
   ScanRuleScreen,
 } from '@/scanner';
 
-import { CameraRoute } from './CameraRoute';
+import { CameraRoute, PAGE_LIST_STATE } from './CameraRoute';
 
 const Stack = createNativeStackNavigator<ScannerRoutes>();
 
@@ -23,15 +19,16 @@ export function ScannerRoute({
   navigation: rootNavigation,
 }: RootRouteProps<'scanner'>) {
   const openHome = () => rootNavigation.popTo('home');
+  const stackOptions = useStackOptions();
   return (
     <ScanProvider>
       {(hasStoredPages) => (
         <Stack.Navigator
           initialRouteName={hasStoredPages ? 'pages' : 'camera'}
-          screenOptions={STACK_OPTIONS}
+          screenOptions={stackOptions}
         >
           <Stack.Screen name="camera" component={CameraRoute} />
-          <Stack.Screen name="crop" options={NO_SWIPE_BACK}>
+          <Stack.Screen name="crop">
             {({ navigation, route: { params } }) => (
               <CropScreen
                 pageId={params.pageId}
@@ -74,6 +71,7 @@ export function ScannerRoute({
           <Stack.Screen name="result">
             {({ navigation }) => (
               <ScanResultScreen
+                onOpenExport={() => navigation.popTo('export')}
                 onOpenPages={() => navigation.popTo('pages')}
                 onDone={openHome}
               />

@@ -34,6 +34,7 @@ export function ProgressDialog({ progress, onCancel }: Props) {
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       className="absolute inset-0 items-center justify-center bg-scrim p-6"
     >
