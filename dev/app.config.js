@@ -1,9 +1,10 @@
-const { name, slug, version } = require('../app.json').expo;
+const { name, slug, version, experiments } = require('../app.json').expo;
 
 module.exports = {
   name,
   slug,
   version,
+  experiments,
   platforms: ['web'],
   web: { bundler: 'metro', output: 'single' },
 };

@@ -21,6 +21,7 @@ export interface RuleEditor {
   rule: RenameRule;
   setMode(mode: RuleMode): void;
   setBlocks(blocks: RenameBlock[]): void;
+  updateBlock(block: RenameBlock): void;
   loadRule(rule: RenameRule): void;
   resetRule(): void;
 }
@@ -28,6 +29,8 @@ export interface RuleEditor {
 export interface PreviewSource extends NameSource {
   image: ImageRequest;
   hasLocation: boolean;
+  /** Saved by an earlier attempt. It keeps its counter value and is not listed. */
+  isSaved: boolean;
 }
 
 export interface PageReader<Source extends PreviewSource> {
@@ -37,7 +40,12 @@ export interface PageReader<Source extends PreviewSource> {
   unreadCount: number;
   /** Resolves to false when it was cancelled. */
   readPages(): Promise<boolean>;
-  correctField(sourceId: string, fieldName: PageFieldName, value: string): void;
+  /** A null `value` restores what was recognized. */
+  correctField(
+    sourceId: string,
+    fieldName: PageFieldName,
+    value: string | null,
+  ): void;
 }
 
 export interface BlockEditorProps<Type extends BlockType> {

@@ -8,5 +8,6 @@ export {
   useOutputDirectory,
   type OutputDirectoryState,
 } from './hooks/useOutputDirectory';
+export { useListingRefresh } from './hooks/useListingRefresh';
 export { useSaveActions } from './hooks/useSaveActions';
 export type * from './types';

@@ -23,4 +23,6 @@ export interface ExportOptions {
   typedName: string;
   /** The blocks after `typedName`, once a conflict fix has changed them. */
   typedSuffixBlocks: RenameBlock[] | null;
+  /** The pages whose files an earlier attempt saved. A retry leaves them out. */
+  savedPageIds: string[];
 }

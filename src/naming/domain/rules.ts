@@ -83,6 +83,13 @@ export function advanceBlocks(
   );
 }
 
+/** Rules are stored rewound, so that an unrelated job starts from the top. */
+export function rewindBlocks(blocks: RenameBlock[]): RenameBlock[] {
+  return blocks.map(
+    (block) => getBlockDefinition(block.type).rewindBlock?.(block) ?? block,
+  );
+}
+
 export function getRequiredPageFields(blocks: RenameBlock[]): PageFieldName[] {
   return [
     ...new Set(

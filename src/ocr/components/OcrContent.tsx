@@ -24,7 +24,7 @@ export function OcrContent({
     return (
       <EmptyState
         icon="text-outline"
-        title="Pick a photo of some text"
+        title={hasSources ? 'Not read yet' : 'Pick a photo of some text'}
         message="A page, a receipt, a sign or a screenshot. It is read on this device."
       >
         <ImageSourceButtons isPrimary={!hasSources} onPick={onPick} />

@@ -70,7 +70,7 @@ export async function openDocuments(
         services,
         file,
         [...currentDocuments, ...documents],
-        signal,
+        context.signal,
       ),
     );
   });

@@ -65,7 +65,6 @@ export function RenamePreviewScreen({ onBack, onResult }: Props) {
       }
       blocks={editor.rule.blocks}
       reader={reader}
-      savedIds={state.savedIds}
       directorySettingKey="renameDirectory"
       saveLabel="Save copies"
       onChangeBlocks={editor.setBlocks}

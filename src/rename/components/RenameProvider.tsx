@@ -39,8 +39,9 @@ export function RenameProvider({ historyId, children }: Props) {
         ...image,
         image: createPhotoRequest(image.uri, image.metadata.format),
         hasLocation: image.metadata.location === 'present',
+        isSaved: state.savedIds.includes(image.id),
       })),
-    [state.images],
+    [state.images, state.savedIds],
   );
   const { recognizePhoto } = useRecognizer();
   const reader = usePageReader(sources, editor.rule.blocks, (source) =>

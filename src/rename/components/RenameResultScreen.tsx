@@ -1,7 +1,7 @@
 import { Button, useBackPress } from '@/components';
 import { buildNames } from '@/naming/domain/buildNames';
 import { advanceBlocks } from '@/naming/domain/rules';
-import { ResultScreen } from '@/saving';
+import { ResultScreen, useListingRefresh } from '@/saving';
 
 import { useRenameRule, useRenameState } from '../hooks/renameContexts';
 
@@ -18,11 +18,13 @@ export function RenameResultScreen({
 }: Props) {
   const [{ job, result }, dispatch] = useRenameState();
   const { editor, reader } = useRenameRule();
+  const refreshListings = useListingRefresh();
   const hasUnsavedItems = job.items.some((item) => item.status !== 'saved');
   const isShared = job.destinationUri === null;
 
   function retryUnsavedItems() {
     dispatch({ type: 'retried' });
+    refreshListings();
     onOpenPreview();
   }
 
@@ -51,13 +53,14 @@ export function RenameResultScreen({
               onPress={retryUnsavedItems}
             />
           )}
-          {job.items.some((item) => item.status === 'saved') && (
-            <Button
-              label="Rename more"
-              variant="secondary"
-              onPress={startNextBatch}
-            />
-          )}
+          {job.state !== 'cancelled' &&
+            job.items.some((item) => item.status === 'saved') && (
+              <Button
+                label="Rename more"
+                variant="secondary"
+                onPress={startNextBatch}
+              />
+            )}
         </>
       }
     />

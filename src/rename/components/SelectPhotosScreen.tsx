@@ -1,4 +1,10 @@
-import { Button, RowGroup, ScreenLayout, ScrollContent } from '@/components';
+import {
+  Button,
+  RowGroup,
+  ScreenLayout,
+  ScrollContent,
+  useTapGuard,
+} from '@/components';
 import { BatchPicker } from '@/picking';
 
 import { getUnsavedImages } from '../domain/renameState';
@@ -16,6 +22,13 @@ export function SelectPhotosScreen({ onBack, onNext }: Props) {
   const [state, dispatch] = useRenameState();
   const pickImages = useBatchPicker();
   const images = getUnsavedImages(state);
+  const blockTouches = useTapGuard();
+
+  function removeImage(imageId: string) {
+    blockTouches();
+    dispatch({ type: 'removed', imageId });
+  }
+
   return (
     <ScreenLayout
       title="Batch Rename"
@@ -40,9 +53,7 @@ export function SelectPhotosScreen({ onBack, onNext }: Props) {
               <SelectedImageRow
                 key={image.id}
                 image={image}
-                onRemove={() =>
-                  dispatch({ type: 'removed', imageId: image.id })
-                }
+                onRemove={() => removeImage(image.id)}
               />
             ))}
           </RowGroup>

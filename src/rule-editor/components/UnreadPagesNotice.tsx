@@ -7,7 +7,6 @@ interface Props {
 }
 
 export function UnreadPagesNotice({ unreadCount, onRead }: Props) {
-  if (unreadCount === 0) return null;
   return (
     <Notice
       tone="note"

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { createId } from '@/lib/createId';
 import { listRecords, writeRecord } from '@/lib/storedRecords';
 import { getComparisonKey } from '@/naming/domain/fileNames';
+import { rewindBlocks } from '@/naming/domain/rules';
 import { ruleSchema } from '@/naming/domain/ruleSchema';
 import type { RenamePreset, RenameRule } from '@/naming/types';
 import type { KeyValueStore } from '@/services/types';
@@ -41,7 +42,14 @@ export function findPresetByName(
 
 export function createPreset(name: string, rule: RenameRule): RenamePreset {
   const now = new Date().toISOString();
-  return { id: createId(), name, ...rule, createdAt: now, updatedAt: now };
+  return {
+    id: createId(),
+    name,
+    mode: rule.mode,
+    blocks: rewindBlocks(rule.blocks),
+    createdAt: now,
+    updatedAt: now,
+  };
 }
 
 /** Updates the preset called `name`, or creates it. */

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { rewindBlocks } from '@/naming/domain/rules';
 import { blocksSchema, hasSimpleShape } from '@/naming/domain/ruleSchema';
 import type { NamingDefaults, Setting } from '@/preferences/types';
 
@@ -21,6 +22,18 @@ export function createDraftSetting(
   key: string,
 ): Setting<RememberedDraft | null> {
   return { key, schema: rememberedDraftSchema, defaultValue: null };
+}
+
+export function createRememberedDraft(
+  { mode, simpleBlocks, advancedBlocks }: RuleDraft,
+  defaults: NamingDefaults,
+): RememberedDraft {
+  return {
+    mode,
+    simpleBlocks: rewindBlocks(simpleBlocks),
+    advancedBlocks: advancedBlocks && rewindBlocks(advancedBlocks),
+    defaults,
+  };
 }
 
 /** Simple fields that were left at their defaults follow the current defaults. */

@@ -12,7 +12,16 @@ import {
 import { useTaskRunner, type TaskContext } from '@/tasks';
 import { raceWithCancellation } from '@/tasks/domain/cancellation';
 
+import {
+  applyCorrections,
+  type FieldCorrections,
+} from '../domain/fieldCorrections';
 import type { PageReader, PreviewSource } from '../types';
+
+/** Changes when a page is cropped again, so that it is also read again. */
+function getImageKey(source: PreviewSource): string {
+  return JSON.stringify(source.image.identity);
+}
 
 /** Reads each source once, and only when `blocks` need a field of its page. */
 export function usePageReader<Source extends PreviewSource>(
@@ -23,14 +32,24 @@ export function usePageReader<Source extends PreviewSource>(
   const runTask = useTaskRunner();
   const showToast = useToast();
   const dateOrder = useDateOrder();
-  const [fieldsById, setFieldsById] = useState<Record<string, PageFields>>({});
+  const [fieldsByImage, setFieldsByImage] = useState<
+    Partial<Record<string, PageFields>>
+  >({});
+  const [correctionsById, setCorrectionsById] = useState<
+    Partial<Record<string, FieldCorrections>>
+  >({});
   const sources = useMemo(
     () =>
-      baseSources.map((source) => ({
-        ...source,
-        pageFields: fieldsById[source.id],
-      })),
-    [baseSources, fieldsById],
+      baseSources.map((source) => {
+        const fields = fieldsByImage[getImageKey(source)];
+        return {
+          ...source,
+          pageFields:
+            fields &&
+            applyCorrections(fields, correctionsById[source.id] ?? {}),
+        };
+      }),
+    [baseSources, fieldsByImage, correctionsById],
   );
   const unreadSources =
     getRequiredPageFields(blocks).length > 0
@@ -62,7 +81,10 @@ export function usePageReader<Source extends PreviewSource>(
         `Page ${index + 1} of ${unreadSources.length}`,
       );
       const fields = await raceWithCancellation(readFields(source), signal);
-      setFieldsById((current) => ({ ...current, [source.id]: fields }));
+      setFieldsByImage((current) => ({
+        ...current,
+        [getImageKey(source)]: fields,
+      }));
     }
     return true;
   }
@@ -77,13 +99,12 @@ export function usePageReader<Source extends PreviewSource>(
   function correctField(
     sourceId: string,
     fieldName: PageFieldName,
-    value: string,
+    value: string | null,
   ) {
-    setFieldsById((current) => {
-      const fields = current[sourceId];
-      const field = { ...fields[fieldName], value, isConfident: true };
-      return { ...current, [sourceId]: { ...fields, [fieldName]: field } };
-    });
+    setCorrectionsById((current) => ({
+      ...current,
+      [sourceId]: { ...current[sourceId], [fieldName]: value },
+    }));
   }
 
   return {

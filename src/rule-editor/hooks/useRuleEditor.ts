@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
-import type { RenameRule } from '@/naming/types';
+import { replaceBlock } from '@/naming/domain/rules';
+import type { RenameBlock, RenameRule } from '@/naming/types';
 import {
   useNamingDefaults,
   useSaveSetting,
@@ -8,7 +9,11 @@ import {
   type Setting,
 } from '@/preferences';
 
-import { restoreDraft, type RememberedDraft } from '../domain/rememberedDraft';
+import {
+  createRememberedDraft,
+  restoreDraft,
+  type RememberedDraft,
+} from '../domain/rememberedDraft';
 import { applyRule, createDraft, getActiveRule } from '../domain/ruleDraft';
 import type { RuleEditor } from '../types';
 
@@ -40,7 +45,7 @@ export function useRuleEditor({
   const saveDraft = useEffectEvent(() => {
     if (draft === savedDraft) return;
     setSavedDraft(draft);
-    saveSetting({ ...draft, defaults });
+    saveSetting(createRememberedDraft(draft, defaults));
   });
   useEffect(() => {
     const timer = setTimeout(() => saveDraft(), SAVE_DEBOUNCE_MS);
@@ -48,15 +53,23 @@ export function useRuleEditor({
   }, [draft]);
   useEffect(() => () => saveDraft(), []);
 
-  return useMemo(
-    () => ({
-      rule: getActiveRule(draft),
-      setMode: (mode) => setDraft({ ...draft, mode }),
-      setBlocks: (blocks) =>
-        setDraft(applyRule(draft, { mode: draft.mode, blocks })),
-      loadRule: (rule) => setDraft(applyRule(draft, rule)),
+  // Stable between keystrokes, so that only the edited field renders again.
+  const actions = useMemo((): Omit<RuleEditor, 'rule'> => {
+    const editBlocks = (transform: (blocks: RenameBlock[]) => RenameBlock[]) =>
+      setDraft((current) =>
+        applyRule(current, {
+          mode: current.mode,
+          blocks: transform(getActiveRule(current).blocks),
+        }),
+      );
+    return {
+      setMode: (mode) => setDraft((current) => ({ ...current, mode })),
+      setBlocks: (blocks) => editBlocks(() => blocks),
+      updateBlock: (block) =>
+        editBlocks((blocks) => replaceBlock(blocks, block)),
+      loadRule: (rule) => setDraft((current) => applyRule(current, rule)),
       resetRule: () => setDraft(createDraft(defaultPrefix, defaults)),
-    }),
-    [draft, defaultPrefix, defaults],
-  );
+    };
+  }, [defaultPrefix, defaults]);
+  return { rule: getActiveRule(draft), ...actions };
 }

@@ -1,14 +1,12 @@
-import { useQueryClient } from '@tanstack/react-query';
-
 import { useToast } from '@/components';
 import { useRecordJob, type NewJobHistory } from '@/history';
-import { queryKeys } from '@/lib/queryKeys';
 import { useServices } from '@/services';
 import { useTaskRunner } from '@/tasks';
 
 import { filterOutputs } from '../domain/jobResults';
 import { runJob } from '../domain/runJob';
 import type { JobDestination, JobResult, PlannedOutput } from '../types';
+import { useListingRefresh } from './useListingRefresh';
 
 export interface JobPlan {
   outputs: PlannedOutput[];
@@ -18,7 +16,7 @@ export interface JobPlan {
 /** The returned function resolves to null when there is nothing to report. */
 export function useJobRunner() {
   const services = useServices();
-  const queryClient = useQueryClient();
+  const refreshListings = useListingRefresh();
   const runTask = useTaskRunner();
   const recordJob = useRecordJob();
   const showToast = useToast();
@@ -33,11 +31,7 @@ export function useJobRunner() {
       runJob(services, outputs, destination, context),
     );
     if (!result) return null;
-    if (destination.kind === 'directory') {
-      queryClient.invalidateQueries({
-        queryKey: queryKeys.directoryNames(destination.directory.uri),
-      });
-    }
+    refreshListings();
     const fileCount = filterOutputs(result, 'saved').length;
     if (fileCount > 0) recordJob({ ...history, fileCount });
     if (filterOutputs(result, 'cancelled').length < outputs.length)

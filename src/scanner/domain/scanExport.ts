@@ -27,13 +27,13 @@ export function createExportOptions(now: Date): ExportOptions {
     naming: 'typed',
     typedName: `Scan ${formatDateTime(getLocalDateTime(now), 'YYYY-MM-DD')}`,
     typedSuffixBlocks: null,
+    savedPageIds: [],
   };
 }
 
 export function listScanDocuments(
   pages: DraftPage[],
-  format: ExportOptions['format'],
-  isSplit: boolean,
+  { format, isSplit, savedPageIds }: ExportOptions,
 ): ScanDocument[] {
   const documents = pages.map((page, index): ScanDocument => {
     const { corners, rotation, dateTaken, cameraModel } = page;
@@ -42,8 +42,8 @@ export function listScanDocuments(
       rotation,
     );
     return {
-      // A page that is cropped or rotated again is also read again.
-      id: JSON.stringify([page.id, corners, rotation]),
+      id: page.id,
+      isSaved: savedPageIds.includes(page.id),
       originalName: page.originalName ?? `Page ${index + 1}`,
       extension: format,
       isNameHidden: false,

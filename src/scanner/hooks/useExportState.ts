@@ -9,6 +9,7 @@ import {
   useRuleEditor,
 } from '@/rule-editor';
 import type { JobResult } from '@/saving';
+import { filterOutputs } from '@/saving/domain/jobResults';
 
 import {
   createExportOptions,
@@ -29,10 +30,10 @@ export function useExportState(pages: DraftPage[]) {
     defaultPrefix: 'Scan',
   });
 
-  const { format, isSplit, naming } = options;
+  const { naming } = options;
   const documents = useMemo(
-    () => listScanDocuments(pages, format, isSplit),
-    [pages, format, isSplit],
+    () => listScanDocuments(pages, options),
+    [pages, options],
   );
   const typedBlocks = useMemo(
     () => createTypedBlocks(options, documents.length, defaults),
@@ -52,8 +53,19 @@ export function useExportState(pages: DraftPage[]) {
     else changeOptions({ typedSuffixBlocks: newBlocks.slice(1) });
   }
 
+  function excludeSavedFiles() {
+    const savedIds = result
+      ? filterOutputs(result, 'saved').map((output) => output.id)
+      : [];
+    setOptions({
+      ...options,
+      savedPageIds: [...options.savedPageIds, ...savedIds],
+    });
+  }
+
   return {
     options,
+    excludeSavedFiles,
     changeOptions,
     blocks,
     changeBlocks,

@@ -1,5 +1,9 @@
 import { buildNames } from '@/naming/domain/buildNames';
-import { advanceBlocks, createBlock } from '@/naming/domain/rules';
+import {
+  advanceBlocks,
+  createBlock,
+  rewindBlocks,
+} from '@/naming/domain/rules';
 
 import {
   createDatedSources,
@@ -148,6 +152,19 @@ test('the camera model is sanitized like any text', () => {
     renderBlock('camera', {}, { metadata: { cameraModel: '*ist D/2' } })
       .newName,
   ).toBe('_ist D_2.jpg');
+});
+
+test.each([
+  ['counter', { counterStart: 5 }],
+  ['counter', { restartsPerGroup: true }],
+  ['list', { value: 'front, back', isCycling: true }],
+])('rewinding an advanced %s block with %j restores it', (type, fields) => {
+  const blocks = [createBlock(type, fields)];
+  const advancedBlocks = advanceBlocks(
+    blocks,
+    buildNames(blocks, createSources(3)),
+  );
+  expect(rewindBlocks(advancedBlocks)).toEqual(blocks);
 });
 
 test('the pixel size is width by height', () => {

@@ -34,6 +34,8 @@ export interface BlockDefinition<Block> {
   createRenderer(block: Block): (context: RenderContext) => BlockOutput;
   /** Returns the block that follows a batch with one group key per file. */
   advanceBlock?(block: Block, groupKeys: string[]): Block;
+  /** Undoes every `advanceBlock`. */
+  rewindBlock?(block: Block): Block;
 }
 
 /** Infers `Block` from the schema. */

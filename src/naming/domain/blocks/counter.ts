@@ -15,6 +15,8 @@ const MAX_GROUP_START_COUNT = 200;
 const schema = v.object({
   ...createBaseEntries('counter'),
   restartsPerGroup: v.optional(v.boolean(), false),
+  /** The start that the user typed, once the app has raised `counterStart`. */
+  typedStart: v.optional(createIntegerSchema(COUNTER_START_RANGE)),
   /** Overrides `counterStart` for groups that already have numbers. */
   groupStarts: v.optional(
     v.array(v.tuple([v.string(), createIntegerSchema(COUNTER_START_RANGE)])),
@@ -41,6 +43,7 @@ export function raiseCounter(
   if (!block.restartsPerGroup) {
     return {
       ...block,
+      typedStart: block.typedStart ?? block.counterStart,
       counterStart: addToStart(block.counterStart, increment),
     };
   }
@@ -51,6 +54,13 @@ export function raiseCounter(
     ...block,
     groupStarts: [...groupStarts].slice(-MAX_GROUP_START_COUNT),
   };
+}
+
+export function restartCounter(
+  block: CounterBlock,
+  counterStart: number,
+): CounterBlock {
+  return { ...block, counterStart, typedStart: undefined, groupStarts: [] };
 }
 
 export const counterBlock = defineBlock<CounterBlock>({
@@ -70,6 +80,8 @@ export const counterBlock = defineBlock<CounterBlock>({
       return { text: formatCounter(block, value) };
     };
   },
+  rewindBlock: (block) =>
+    restartCounter(block, block.typedStart ?? block.counterStart),
   advanceBlock: (block, groupKeys) =>
     groupKeys.reduce(
       (counter, groupKey) => raiseCounter(counter, groupKey, block.counterStep),

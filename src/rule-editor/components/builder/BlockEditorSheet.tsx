@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import {
   Button,
   ButtonRow,
@@ -10,18 +8,16 @@ import {
 } from '@/components';
 import { moveItem } from '@/lib/moveItem';
 import { getBlockDefinition } from '@/naming/domain/blockDefinitions';
-import { buildNames } from '@/naming/domain/buildNames';
-import { removeBlock, replaceBlock } from '@/naming/domain/rules';
-import type { NameSource, RenameBlock } from '@/naming/types';
+import { removeBlock } from '@/naming/domain/rules';
+import type { RenameBlock } from '@/naming/types';
 
-import type { RuleEditor } from '../../types';
-import { getBlockAppearance } from '../blockAppearance';
-import { ColoredName } from '../ColoredName';
+import type { PreviewSource, RuleEditor } from '../../types';
+import { BlockFields } from './BlockFields';
 
 interface Props {
   block: RenameBlock;
   editor: RuleEditor;
-  sources: NameSource[];
+  sources: PreviewSource[];
   onClose(): void;
 }
 
@@ -30,23 +26,16 @@ export function BlockEditorSheet({ block, editor, sources, onClose }: Props) {
     rule: { blocks },
     setBlocks,
   } = editor;
-  const { Editor } = getBlockAppearance(block.type);
-  const [firstItem] = buildNames(blocks, sources.slice(0, 1));
   return (
     <Sheet
       title={`${getBlockDefinition(block.type).label} block`}
       onClose={onClose}
     >
-      {firstItem && (
-        <View className="rounded-sm bg-inset px-3 py-2">
-          <ColoredName item={firstItem} />
-        </View>
-      )}
-      <Editor
-        block={block}
-        onChange={(changedBlock) =>
-          setBlocks(replaceBlock(blocks, changedBlock))
-        }
+      <BlockFields
+        initialBlock={block}
+        blocks={blocks}
+        sources={sources}
+        onChange={editor.updateBlock}
       />
       <ChipRow>
         <MoveChips

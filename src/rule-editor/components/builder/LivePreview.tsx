@@ -2,23 +2,24 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Card, Section } from '@/components';
-import { buildNames } from '@/naming/domain/buildNames';
 import { markConflicts } from '@/naming/domain/markConflicts';
-import type { NameSource, RenameBlock } from '@/naming/types';
+import type { RenameBlock } from '@/naming/types';
 
+import { buildUnsavedNames } from '../../domain/buildUnsavedNames';
+import type { PreviewSource } from '../../types';
 import { NameWithIssues } from '../NameWithIssues';
 
 const PREVIEW_COUNT = 3;
 
 interface Props {
   blocks: RenameBlock[];
-  sources: NameSource[];
+  sources: PreviewSource[];
 }
 
 export function LivePreview({ blocks, sources }: Props) {
   const items = useMemo(
     () =>
-      markConflicts(buildNames(blocks, sources.slice(0, PREVIEW_COUNT)), null),
+      markConflicts(buildUnsavedNames(blocks, sources, PREVIEW_COUNT), null),
     [blocks, sources],
   );
   return (

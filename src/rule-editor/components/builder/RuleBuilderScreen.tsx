@@ -94,10 +94,12 @@ export function RuleBuilderScreen({
         notices={
           <>
             {notices}
-            <UnreadPagesNotice
-              unreadCount={reader.unreadCount}
-              onRead={reader.readPages}
-            />
+            {reader.unreadCount > 0 && (
+              <UnreadPagesNotice
+                unreadCount={reader.unreadCount}
+                onRead={reader.readPages}
+              />
+            )}
           </>
         }
       />

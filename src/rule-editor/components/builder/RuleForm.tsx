@@ -10,10 +10,10 @@ import {
 } from '@/components';
 import { moveItem } from '@/lib/moveItem';
 import { createDefaultBlock, removeBlock } from '@/naming/domain/rules';
-import type { BlockType, NameSource } from '@/naming/types';
+import type { BlockType } from '@/naming/types';
 import { useNamingDefaults } from '@/preferences';
 
-import type { BuilderSheet, RuleEditor } from '../../types';
+import type { BuilderSheet, PreviewSource, RuleEditor } from '../../types';
 import { BlockPalette } from './BlockPalette';
 import { BlockRow } from './BlockRow';
 import { LivePreview } from './LivePreview';
@@ -29,7 +29,7 @@ const TYPES_NEEDING_INPUT: BlockType[] = ['text', 'list'];
 
 interface Props {
   editor: RuleEditor;
-  sources: NameSource[];
+  sources: PreviewSource[];
   notices: ReactNode;
   onOpenSheet(sheet: BuilderSheet): void;
 }
@@ -78,7 +78,7 @@ export function RuleForm({ editor, sources, notices, onOpenSheet }: Props) {
     return (
       <ScrollContent>
         {header}
-        <SimpleRuleForm blocks={blocks} onChange={setBlocks} />
+        <SimpleRuleForm blocks={blocks} onChange={editor.updateBlock} />
         {presetButtons}
       </ScrollContent>
     );

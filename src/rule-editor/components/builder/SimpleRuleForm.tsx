@@ -1,5 +1,4 @@
 import { Card, Section } from '@/components';
-import { replaceBlock } from '@/naming/domain/rules';
 import type { RenameBlock } from '@/naming/types';
 
 import { CounterFields } from '../editors/CounterFields';
@@ -8,24 +7,22 @@ import { TextEditor } from '../editors/TextEditor';
 
 interface Props {
   blocks: RenameBlock[];
-  onChange(blocks: RenameBlock[]): void;
+  onChange(block: RenameBlock): void;
 }
 
 export function SimpleRuleForm({ blocks, onChange }: Props) {
   const [prefix, separator, counter] = blocks;
-  const updateBlock = (block: RenameBlock) =>
-    onChange(replaceBlock(blocks, block));
   return (
     <Section title="Rule">
       <Card>
         {prefix.type === 'text' && (
-          <TextEditor label="Prefix" block={prefix} onChange={updateBlock} />
+          <TextEditor label="Prefix" block={prefix} onChange={onChange} />
         )}
         {separator.type === 'separator' && (
-          <SeparatorEditor block={separator} onChange={updateBlock} />
+          <SeparatorEditor block={separator} onChange={onChange} />
         )}
         {counter.type === 'counter' && (
-          <CounterFields block={counter} onChange={updateBlock} />
+          <CounterFields key={counter.id} block={counter} onChange={onChange} />
         )}
       </Card>
     </Section>

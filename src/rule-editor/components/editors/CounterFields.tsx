@@ -3,6 +3,7 @@ import {
   COUNTER_START_RANGE,
   COUNTER_STEP_RANGE,
 } from '@/naming/domain/blocks/blockDefinition';
+import { restartCounter } from '@/naming/domain/blocks/counter';
 import { PAD_WIDTH_RANGE } from '@/preferences';
 
 import type { BlockEditorProps } from '../../types';
@@ -18,7 +19,7 @@ export function CounterFields({
         range={COUNTER_START_RANGE}
         value={block.counterStart}
         onChange={(counterStart) =>
-          onChange({ ...block, counterStart, groupStarts: [] })
+          onChange(restartCounter(block, counterStart))
         }
       />
       <NumberField

@@ -35,7 +35,6 @@ type LayoutProps = Omit<ComponentProps<typeof ScreenLayout>, 'footer'>;
 interface Props<Source extends PreviewSource> extends LayoutProps {
   blocks: RenameBlock[];
   reader: PageReader<Source>;
-  savedIds?: string[];
   directorySettingKey: string;
   saveLabel: string;
   onChangeBlocks(blocks: RenameBlock[]): void;
@@ -46,7 +45,6 @@ interface Props<Source extends PreviewSource> extends LayoutProps {
 export function NamePreviewScreen<Source extends PreviewSource>({
   blocks,
   reader,
-  savedIds,
   directorySettingKey,
   saveLabel,
   onChangeBlocks,
@@ -60,7 +58,6 @@ export function NamePreviewScreen<Source extends PreviewSource>({
   const { items, conflictFix } = useNamePlan(
     blocks,
     reader.sources,
-    savedIds,
     output.listing,
   );
   const runExclusively = useExclusiveAction();

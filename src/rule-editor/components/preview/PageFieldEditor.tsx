@@ -7,7 +7,7 @@ import { parseTypedFieldValue, useDateOrder } from '@/reading';
 interface Props {
   fieldName: PageFieldName;
   field: PageField;
-  onCorrect(value: string): void;
+  onCorrect(value: string | null): void;
 }
 
 function describeConfidence({
@@ -28,7 +28,7 @@ export function PageFieldEditor({ fieldName, field, onCorrect }: Props) {
   function handleChangeText(typedText: string) {
     setText(typedText);
     const result = parseText(typedText);
-    if ('value' in result) onCorrect(result.value);
+    onCorrect('value' in result ? result.value : null);
   }
 
   function selectCandidate(value: string) {

@@ -1,4 +1,9 @@
-import { ScreenLayout, TextButton } from '@/components';
+import {
+  ScreenLayout,
+  ScrollContent,
+  TextButton,
+  useBackPress,
+} from '@/components';
 import { formatCount } from '@/lib/format';
 import { ImageSourceButtons, RejectionNotice } from '@/picking';
 
@@ -27,6 +32,8 @@ export function CameraScreen({
     replacedPageId,
     (pageIds) => (pageIds.length === 1 ? onCrop(pageIds[0]) : onFinish()),
   );
+  const leaveCamera = replacedPageId ? () => onCrop(replacedPageId) : onBack;
+  useBackPress(leaveCamera, replacedPageId !== undefined);
   return (
     <ScreenLayout
       title="Scanner"
@@ -35,19 +42,18 @@ export function CameraScreen({
           ? 'Retake the page'
           : `${formatCount(pages.length, 'page')} so far`
       }
-      onBack={onBack}
+      onBack={leaveCamera}
       headerActions={
         pages.length > 0 && <TextButton label="Finish" onPress={onFinish} />
       }
       footer={<ImageSourceButtons onPick={importPages} />}
     >
-      {isFocused && (
-        <CameraPanel
-          notice={<RejectionNotice rejections={rejections} />}
-          pageCount={pages.length}
-          onCapture={capturePage}
-        />
-      )}
+      <ScrollContent>
+        <RejectionNotice rejections={rejections} />
+        {isFocused && (
+          <CameraPanel pageCount={pages.length} onCapture={capturePage} />
+        )}
+      </ScrollContent>
     </ScreenLayout>
   );
 }

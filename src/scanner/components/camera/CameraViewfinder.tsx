@@ -1,13 +1,14 @@
 import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { AppText, FittedFrame, IconButton } from '@/components';
 
 import { GUIDE_INSET } from '../../domain/cropGeometry';
 
 // The sensor's shape. iOS crops a capture to the shape of its preview.
-const PREVIEW_PROPORTIONS = { width: 3, height: 4 };
+const PORTRAIT_PROPORTIONS = { width: 3, height: 4 };
+const LANDSCAPE_PROPORTIONS = { width: 4, height: 3 };
 
 interface Props {
   pageCount: number;
@@ -16,12 +17,19 @@ interface Props {
 }
 
 export function CameraViewfinder({ pageCount, onCapture, onError }: Props) {
+  const windowSize = useWindowDimensions();
   const cameraRef = useRef<CameraView>(null);
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   return (
-    <View className="flex-1 overflow-hidden rounded-lg bg-viewport">
-      <FittedFrame proportions={PREVIEW_PROPORTIONS}>
+    <View className="min-h-80 flex-1 overflow-hidden rounded-lg bg-viewport">
+      <FittedFrame
+        proportions={
+          windowSize.width > windowSize.height
+            ? LANDSCAPE_PROPORTIONS
+            : PORTRAIT_PROPORTIONS
+        }
+      >
         {({ width, height }) => (
           <>
             <CameraView

@@ -8,6 +8,7 @@ import {
   ScreenLayout,
   ScrollContent,
   Section,
+  useBackPress,
 } from '@/components';
 import { rotateClockwise } from '@/imaging/domain/rotation';
 
@@ -33,6 +34,8 @@ export function CropScreen({
   onFinish,
 }: Props) {
   const { pages, dispatch } = useScanDraft();
+  // A handle at the left edge would otherwise start the iOS back swipe.
+  useBackPress(onBack);
   const page = pages.find(({ id }) => id === pageId);
   if (!page) return null;
   const editPage = (edits: PageEdits) =>

@@ -30,7 +30,9 @@ export function ExportOptionSections({ onEditRule }: Props) {
           {pages.length > 1 && (
             <SplitChoice
               isSplit={options.isSplit}
-              onChange={(isSplit) => changeOptions({ isSplit })}
+              onChange={(isSplit) =>
+                changeOptions({ isSplit, savedPageIds: [] })
+              }
             />
           )}
           <PageSizeCards

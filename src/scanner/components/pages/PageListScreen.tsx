@@ -44,7 +44,7 @@ export function PageListScreen({
   };
 
   function exportAs(format: ExportOptions['format']) {
-    changeOptions({ format });
+    changeOptions({ format, savedPageIds: [] });
     onExport();
   }
 
