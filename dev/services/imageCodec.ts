@@ -1,13 +1,14 @@
 import type { ImageCodec, ImageEncoding, ImageFile } from '@/services/types';
 
 import { createBlobUri, getBlob } from './blobUris';
+import { browserSourceReader } from './sourceReader';
 
 const imageWorker = new Worker('/imageWorker.js');
 
 export function transcodeInWorker(
   source: Blob | ImageData,
   encoding: ImageEncoding,
-  maxSide = Infinity,
+  { maxSide = Infinity, orientation = 1 } = {},
 ): Promise<ImageFile> {
   return new Promise((resolve, reject) => {
     const { port1: replyPort, port2: workerPort } = new MessageChannel();
@@ -16,13 +17,34 @@ export function transcodeInWorker(
       if (blob) resolve({ uri: createBlobUri(blob), width, height });
       else reject(new Error(errorMessage));
     };
-    imageWorker.postMessage({ source, maxSide, encoding }, [workerPort]);
+    imageWorker.postMessage({ source, maxSide, orientation, encoding }, [
+      workerPort,
+    ]);
+  });
+}
+
+/** Chromium applies the EXIF orientation of a JPEG or PNG, but not of a WebP. */
+async function readUnappliedOrientation(uri: string): Promise<number> {
+  const blob = await getBlob(uri);
+  if ((await blob.slice(8, 12).text()) !== 'WEBP') return 1;
+  const { readImageStructure } =
+    await import('@/imaging/domain/image-structure/readImageStructure');
+  return (await readImageStructure(browserSourceReader, uri)).orientation;
+}
+
+async function downscaleImage(
+  uri: string,
+  maxSide: number,
+  encoding: ImageEncoding,
+): Promise<ImageFile> {
+  const orientation = await readUnappliedOrientation(uri);
+  return transcodeInWorker(await getBlob(uri), encoding, {
+    maxSide,
+    orientation,
   });
 }
 
 export const browserImageCodec: ImageCodec = {
-  reencodeImage: async (uri, encoding) =>
-    transcodeInWorker(await getBlob(uri), encoding),
-  downscaleImage: async (uri, maxSide, encoding) =>
-    transcodeInWorker(await getBlob(uri), encoding, maxSide),
+  reencodeImage: (uri, encoding) => downscaleImage(uri, Infinity, encoding),
+  downscaleImage,
 };

@@ -6,9 +6,11 @@ import { expect, test } from './support/fixtures';
 import {
   createFile,
   createPdf,
+  createPhoto,
   createTextImage,
   SAMPLE_PHOTOS,
 } from './support/inputFiles';
+import { getColorName } from './support/pixels';
 
 /** Its encryption dictionary matches no password, the empty one included. */
 async function createLockedPdf() {
@@ -58,6 +60,43 @@ test.describe('Image to PDF', () => {
     expect(page.getPixel(0.22, 0.5)).toEqual([255, 255, 255]);
     expect(page.getPixel(0.25, 0.5)).not.toEqual([255, 255, 255]);
   });
+
+  for (const extension of ['jpg', 'png', 'webp']) {
+    test(`all 8 EXIF orientations of a .${extension} file are applied`, async ({
+      app,
+    }) => {
+      const { buffer } = await createPhoto(`plain.${extension}`, {
+        color: 'red',
+      });
+      const createOrientedPhoto = async (orientation) =>
+        createFile(
+          `${orientation}.${extension}`,
+          await sharp(buffer).withMetadata({ orientation }).toBuffer(),
+        );
+      await app.openTool(
+        'Image to PDF',
+        await Promise.all([1, 2, 3, 4, 5, 6, 7, 8].map(createOrientedPhoto)),
+      );
+      await app.tapButtons('Create', 'Save to folder');
+      await app.expectResult('1 file saved');
+
+      const pages = await readPdf(
+        Object.values(await app.readOutputFiles())[0],
+      );
+      const clockwiseQuadrants = [
+        [0.3, 0.3],
+        [0.7, 0.3],
+        [0.7, 0.7],
+        [0.3, 0.7],
+      ];
+      const findBlackQuadrant = ({ getPixel }) =>
+        clockwiseQuadrants.findIndex(
+          (point) => getColorName(getPixel(...point)) === 'black',
+        );
+      expect(pages.map(findBlackQuadrant)).toEqual([0, 1, 2, 3, 0, 1, 2, 3]);
+      expect(pages.findIndex(({ width, height }) => height > width)).toBe(4);
+    });
+  }
 
   test('the searchable switch adds the recognized text', async ({ app }) => {
     await app.openTool(

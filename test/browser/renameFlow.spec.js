@@ -194,3 +194,24 @@ test('an ambiguous date and a missing total are marked and can be corrected', as
     /OK2026-03-04_Corner Bakery_12\.50\.jpg$/,
   );
 });
+
+test('a new job does not inherit the numbers that Rename more carried on', async ({
+  app,
+}) => {
+  const photos = await createPhotos(1);
+  await app.openPreview(photos);
+  await app.tapButtons('Save copies', 'Rename more', 'Back');
+  await app.openRuleBuilder(photos);
+
+  await expect(app.getNewNames()).toHaveText('Image_001.jpg');
+});
+
+test('a double tap on "Preview all" does not press "Save copies"', async ({
+  app,
+}) => {
+  await app.openRuleBuilder(await createPhotos(1));
+  await app.getButton('Preview all').dblclick();
+  await app.tapButtons('Sort');
+
+  expect(await app.listOutputNames()).toEqual([]);
+});

@@ -21,6 +21,12 @@ async function importReceipt(app) {
   await expect.poll(() => getTopLeftHandlePercent(app)).toEqual(SHEET_CORNER);
 }
 
+async function capturePage(app) {
+  // In a browser, the camera reports that it is ready before its first frame.
+  await expect(app.page.locator('video')).toHaveJSProperty('readyState', 4);
+  await app.tapButtons('Capture');
+}
+
 async function importTwoPages(app) {
   await app.openTool('Scanner', [
     await createTextImage('first.png', [
@@ -38,7 +44,8 @@ async function importTwoPages(app) {
 }
 
 test('a capture becomes a PDF with extractable text', async ({ app }) => {
-  await app.tapButtons('Scanner', 'Capture');
+  await app.tapButtons('Scanner');
+  await capturePage(app);
   await app.selectOption('High contrast');
   await app.tapButtons('Finish', 'Make PDF', 'Save to folder');
   await app.expectResult('1 file saved');
@@ -76,7 +83,8 @@ test('a handle stays inside the picture', async ({ app }) => {
 
 test('Retake replaces the page', async ({ app }) => {
   await importReceipt(app);
-  await app.tapButtons('Retake', 'Capture');
+  await app.tapButtons('Retake');
+  await capturePage(app);
   await expect(app.getText('Page 1 · drag the corners')).toBeVisible();
 
   expect(await app.countAppFiles('documents')).toBe(1);

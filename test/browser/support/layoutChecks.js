@@ -2,7 +2,10 @@ import { textSizeTokens } from '../../../src/design-system/tokens/textStyles';
 
 /** Imitates the system's 200% text size. Resolves to the added style tag. */
 export function doubleTextSize(page) {
-  const rules = Object.entries(textSizeTokens).map(
+  const rules = Object.entries({
+    ...textSizeTokens,
+    input: textSizeTokens.body,
+  }).map(
     ([name, { fontSize, lineHeight }]) =>
       `.text-${name} { font-size: ${2 * fontSize}px !important; line-height: ${2 * lineHeight}px !important }`,
   );
