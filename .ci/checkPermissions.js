@@ -1,7 +1,7 @@
+const { XML } = require('expo/config-plugins');
 const assert = require('node:assert/strict');
 const { existsSync, readFileSync } = require('node:fs');
 const { join } = require('node:path');
-const { XML } = require('expo/config-plugins');
 
 const { runAutolinking } = require('./runAutolinking');
 

@@ -17,6 +17,8 @@ export type WordLine = RecognizedWord[];
 // In line heights. The phone engines also end a line at a wide gap.
 const MAX_WORD_GAP = 2;
 
+const MIN_LINE_CONFIDENCE = 40;
+
 const LINE_TO_WORD_HEIGHT_RATIO = 1.25;
 
 export const ALPHANUMERIC_PATTERN = /[\p{L}\d]/u;
@@ -65,11 +67,26 @@ export function splitAtWideGaps(words: RecognizedWord[]): WordLine[] {
   return lines;
 }
 
-export function listWordLines({ blocks }: Page, passIndex: number): WordLine[] {
+function listLines({ blocks }: Page): Line[] {
   return (blocks ?? [])
     .flatMap((block) => block.paragraphs)
-    .flatMap((paragraph) => paragraph.lines)
-    .flatMap((line) => splitAtWideGaps(listWords(line, passIndex)));
+    .flatMap((paragraph) => paragraph.lines);
+}
+
+export function listWordLines(page: Page, passIndex: number): WordLine[] {
+  return listLines(page).flatMap((line) =>
+    splitAtWideGaps(listWords(line, passIndex)),
+  );
+}
+
+/** Whole lines, with their words in Tesseract's own order. */
+export function listConfidentLines(page: Page): TextBlock[] {
+  return listLines(page)
+    .filter((line) => line.confidence >= MIN_LINE_CONFIDENCE)
+    .map(({ text, bbox: { x0, y0, x1, y1 } }) => ({
+      text: text.trim(),
+      box: [x0, y0, x1 - x0, y1 - y0],
+    }));
 }
 
 export function joinWords(words: RecognizedWord[]): string {

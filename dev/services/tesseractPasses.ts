@@ -1,11 +1,13 @@
-import type { ImageLike, PSM, Worker } from 'tesseract.js';
+import type { ImageLike, Page, PSM, Worker } from 'tesseract.js';
 
+import { isSideways } from '@/reading/domain/ocr/orderLines';
 import type { TextBlock } from '@/services/types';
 
 import {
   convertToTextBlock,
   findMedian,
   getMeanConfidence,
+  listConfidentLines,
   listWordLines,
   type WordLine,
 } from './tesseractLines';
@@ -32,8 +34,7 @@ async function runPass(
   worker: Worker,
   image: ImageLike,
   layoutMode: PSM,
-  passIndex: number,
-): Promise<WordLine[]> {
+): Promise<Page> {
   // Parameters of one call cannot leak into a concurrent call's pass.
   const options = {
     rotateAuto: false,
@@ -44,7 +45,7 @@ async function runPass(
     text: false,
     blocks: true,
   });
-  return listWordLines(data, passIndex);
+  return data;
 }
 
 function isCleanProse(lines: WordLine[]): boolean {
@@ -82,7 +83,12 @@ export async function recognizeLines(
   uri: string,
   blurImage: BlurImage,
 ): Promise<TextBlock[]> {
-  const firstPass = await runPass(worker, uri, AUTOMATIC_LAYOUT, 0);
+  const firstPage = await runPass(worker, uri, AUTOMATIC_LAYOUT);
+  const confidentLines = listConfidentLines(firstPage);
+  // The steps below order words from left to right.
+  if (isSideways(confidentLines)) return confidentLines;
+
+  const firstPass = listWordLines(firstPage, 0);
   const passes = [firstPass];
   if (!isCleanProse(firstPass) || hasConvergingLines(firstPass)) {
     const lineHeight = getMedianLineHeight(firstPass);
@@ -91,7 +97,10 @@ export async function recognizeLines(
         uri,
         Math.max(MIN_SIGMA, relativeSigma * lineHeight),
       );
-      const lines = await runPass(worker, image, SINGLE_BLOCK, passes.length);
+      const lines = listWordLines(
+        await runPass(worker, image, SINGLE_BLOCK),
+        passes.length,
+      );
       if (!isDocument(lines)) break;
       passes.push(lines);
     }

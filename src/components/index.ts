@@ -46,4 +46,3 @@ export { useExclusiveAction } from './hooks/useExclusiveAction';
 export { useStoreMutation } from './hooks/useStoreMutation';
 export { useTapGuard } from './hooks/useTapGuard';
 export { useToast } from './hooks/useToast';
-export type { Option } from './types';

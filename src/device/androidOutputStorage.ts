@@ -1,8 +1,8 @@
 import type { NewFile, OutputDirectory, OutputStorage } from '@/services/types';
 
-import { getDocumentStorage } from '../../modules/document-storage';
 import { pickSystemDirectory } from './pickSystemDirectory';
 import { withProviderErrors } from './providerErrors';
+import { getDocumentStorage } from '../../modules/document-storage';
 
 async function pickDirectory(): Promise<OutputDirectory | null> {
   const directory = await pickSystemDirectory();

@@ -2,11 +2,11 @@ import { Directory, File, FileMode } from 'expo-file-system';
 
 import type { AppFiles, AppPath, FileWriter } from '@/services/types';
 
-import { getDocumentStorage } from '../../modules/document-storage';
 import { clearCache, deleteTemporaryFile, getCacheSize } from './cache';
 import { findEntry, prepareAppFile, resolveAppPath } from './localFiles';
 import { withProviderErrors } from './providerErrors';
 import { isContentUri } from './uris';
+import { getDocumentStorage } from '../../modules/document-storage';
 
 function openWriter(path: AppPath): FileWriter {
   const file = prepareAppFile(path);

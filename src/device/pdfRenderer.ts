@@ -6,10 +6,10 @@ import type {
   PdfRenderer,
 } from '@/services/types';
 
-import { getPdfPageRenderer } from '../../modules/pdf-page-renderer';
 import { deleteTemporaryFile } from './cache';
 import { prepareAppFile } from './localFiles';
 import { withProviderErrors } from './providerErrors';
+import { getPdfPageRenderer } from '../../modules/pdf-page-renderer';
 
 const POINTS_PER_INCH = 72;
 

@@ -2,10 +2,10 @@ import { File, FileMode } from 'expo-file-system';
 
 import type { SourceReader } from '@/services/types';
 
-import { getDocumentStorage } from '../../modules/document-storage';
 import { getFileSize } from './localFiles';
 import { withProviderErrors } from './providerErrors';
 import { isContentUri } from './uris';
+import { getDocumentStorage } from '../../modules/document-storage';
 
 function readFileRange(
   uri: string,

@@ -37,3 +37,8 @@ export interface ScanPage {
   filter: ScanFilter;
   rotation: Rotation;
 }
+
+export type ImageServices = Pick<
+  Services,
+  'sourceReader' | 'appFiles' | 'imageCodec' | 'skia'
+>;

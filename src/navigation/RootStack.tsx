@@ -2,8 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { HomeRoute } from '@/screens/HomeRoute';
 
-import { useStackOptions } from './useStackOptions';
 import type { RootRoutes } from './types';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 
 import { ResultScreen, type JobResult, type ToolScreenProps } from '@/saving';
 
-import { useStackOptions } from './useStackOptions';
 import type { ToolRoutes } from './types';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator<ToolRoutes>();
 

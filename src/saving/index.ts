@@ -4,10 +4,7 @@ export { FileNameField } from './components/FileNameField';
 export { InterruptedWriteNotice } from './components/InterruptedWriteNotice';
 export { ResultScreen } from './components/ResultScreen';
 export { useJobRunner, type JobPlan } from './hooks/useJobRunner';
-export {
-  useOutputDirectory,
-  type OutputDirectoryState,
-} from './hooks/useOutputDirectory';
+export { useOutputDirectory } from './hooks/useOutputDirectory';
 export { useListingRefresh } from './hooks/useListingRefresh';
 export { useSaveActions } from './hooks/useSaveActions';
 export type * from './types';

@@ -1,6 +1,6 @@
+import { ImageToPdfScreen } from '@/image-to-pdf';
 import { ToolStack } from '@/navigation/ToolStack';
 import type { RootRouteProps } from '@/navigation/types';
-import { ImageToPdfScreen } from '@/image-to-pdf';
 
 export function ImageToPdfRoute({ navigation }: RootRouteProps<'imageToPdf'>) {
   return (

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { useStackOptions } from '@/navigation/useStackOptions';
 import type { RenameRoutes, RootRouteProps } from '@/navigation/types';
+import { useStackOptions } from '@/navigation/useStackOptions';
 import {
   RenamePreviewScreen,
   RenameProvider,

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { useStackOptions } from '@/navigation/useStackOptions';
 import type { RootRouteProps, ScannerRoutes } from '@/navigation/types';
+import { useStackOptions } from '@/navigation/useStackOptions';
 import {
   CropScreen,
   PageListScreen,

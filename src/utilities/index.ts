@@ -1,3 +1,2 @@
 export { UtilityListScreen } from './components/UtilityListScreen';
 export { UtilityScreen } from './components/UtilityScreen';
-export type { UtilityId } from './types';

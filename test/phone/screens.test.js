@@ -2,9 +2,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import sharp from 'sharp';
 
+import { tapButtons } from './interactions';
 import { App } from '../../App';
 import { createFakeServices, FIXED_BITMAP } from '../fakes/fakeServices';
-import { tapButtons } from './interactions';
 
 let services;
 

@@ -14,7 +14,7 @@ import { separatorBlock } from './blocks/separator';
 import { textBlock } from './blocks/text';
 
 /** In palette order. Types and storage validation are derived from this table. */
-export const BLOCK_DEFINITIONS = {
+const BLOCK_DEFINITIONS = {
   text: textBlock,
   separator: separatorBlock,
   counter: counterBlock,

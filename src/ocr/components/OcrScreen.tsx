@@ -15,10 +15,10 @@ import {
 } from '@/saving';
 import { useServices } from '@/services';
 
+import { OcrContent } from './OcrContent';
 import { planTextFile } from '../domain/planTextFile';
 import { joinResultTexts } from '../domain/recognizeSources';
 import { useOcrJob } from '../hooks/useOcrJob';
-import { OcrContent } from './OcrContent';
 
 interface Props extends ToolScreenProps {
   /** Recognized as soon as the screen opens. */

@@ -16,9 +16,9 @@ import {
   type ToolScreenProps,
 } from '@/saving';
 
-import { useOrganizeJob } from '../hooks/useOrganizeJob';
 import { OrganizedPageRow } from './OrganizedPageRow';
 import { OrganizeHeader } from './OrganizeHeader';
+import { useOrganizeJob } from '../hooks/useOrganizeJob';
 
 const PREVIEW_FRAME = {
   width: MOVE_SHEET_PREVIEW_SIZE,

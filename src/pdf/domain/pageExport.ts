@@ -16,7 +16,7 @@ const POINTS_PER_INCH = 72;
 const MAX_PIXEL_COUNT = 36_000_000;
 const MAX_SIDE_PIXELS = 16_000;
 
-export function getHighestDpi({ width, height }: PdfPageSize): number {
+function getHighestDpi({ width, height }: PdfPageSize): number {
   const scale = Math.min(
     Math.sqrt(MAX_PIXEL_COUNT / (width * height)),
     MAX_SIDE_PIXELS / Math.max(width, height),

@@ -1,10 +1,10 @@
+import type { ImageServices } from '@/imaging/types';
 import { getErrorMessage, UserFacingError } from '@/lib/errors';
 import { throwIfCancelled } from '@/tasks/domain/cancellation';
+import { passCheckpoint } from '@/tasks/domain/checkpoint';
 import type { TaskContext } from '@/tasks/types';
 
 import type { PageSetup, PdfImage } from '../types';
-import { passCheckpoint } from './checkpoint';
-import type { ImagePdfServices } from './images/convertToJpeg';
 import { type ImagePage, loadImagePage } from './images/loadImagePage';
 import { writeImagePage } from './images/writeImagePage';
 import type { RecognizeText } from './text-layer/createTextOperators';
@@ -33,7 +33,7 @@ export interface ImagePdfResult {
 }
 
 async function loadPage(
-  services: ImagePdfServices,
+  services: ImageServices,
   { images, quality, prepareImage, recognizeText }: ImagePdfRequest,
   index: number,
   signal: AbortSignal,
@@ -57,7 +57,7 @@ function describeInputError(error: unknown): string {
 
 /** Writes one page at a time to a temporary file, omitting unreadable images. */
 export async function writeImagePdf(
-  services: ImagePdfServices,
+  services: ImageServices,
   request: ImagePdfRequest,
   context: TaskContext,
 ): Promise<ImagePdfResult> {

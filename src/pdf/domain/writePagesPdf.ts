@@ -2,17 +2,17 @@ import { type PDFDict, PDFName } from 'pdf-lib/cjs';
 
 import type { Rotation } from '@/imaging/types';
 import type { AppFiles } from '@/services/types';
+import { passCheckpoint } from '@/tasks/domain/checkpoint';
 import type { TaskContext } from '@/tasks/types';
 
-import { passCheckpoint } from './checkpoint';
 import { copyPage } from './copying/copyPage';
 import { mergeForms } from './copying/mergeForms';
 import { mergeLayers } from './copying/mergeLayers';
 import { ObjectCopier } from './copying/ObjectCopier';
 import { selectPages } from './copying/pageSelection';
 import type { SourcePdf } from './loadSourcePdf';
-import { reportPageProgress } from './writing/reportPageProgress';
 import type { PdfWriter } from './writing/PdfWriter';
+import { reportPageProgress } from './writing/reportPageProgress';
 import { writeTemporaryPdf } from './writing/writeTemporaryPdf';
 
 export interface SourcePage {

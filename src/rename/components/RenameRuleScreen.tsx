@@ -1,9 +1,9 @@
 import { formatCount } from '@/lib/format';
 import { RuleBuilderScreen } from '@/rule-editor';
 
+import { HiddenNamesNotice } from './HiddenNamesNotice';
 import { getUnsavedImages } from '../domain/renameState';
 import { useRenameRule, useRenameState } from '../hooks/renameContexts';
-import { HiddenNamesNotice } from './HiddenNamesNotice';
 
 interface Props {
   onBack(): void;

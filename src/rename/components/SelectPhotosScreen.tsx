@@ -7,11 +7,11 @@ import {
 } from '@/components';
 import { BatchPicker } from '@/picking';
 
+import { RedactedLocationNotice } from './RedactedLocationNotice';
+import { SelectedImageRow } from './SelectedImageRow';
 import { getUnsavedImages } from '../domain/renameState';
 import { useRenameState } from '../hooks/renameContexts';
 import { useBatchPicker } from '../hooks/useBatchPicker';
-import { RedactedLocationNotice } from './RedactedLocationNotice';
-import { SelectedImageRow } from './SelectedImageRow';
 
 interface Props {
   onBack(): void;

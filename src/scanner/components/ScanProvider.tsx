@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { useStoredDraft } from '../hooks/useStoredDraft';
 import { ScanStateProvider } from './ScanStateProvider';
+import { useStoredDraft } from '../hooks/useStoredDraft';
 
 interface Props {
   children(hasStoredPages: boolean): ReactNode;

@@ -1,8 +1,9 @@
+import { convertToJpeg } from '@/imaging/domain/convertToJpeg';
 import { readImageStructure } from '@/imaging/domain/image-structure/readImageStructure';
+import type { ImageServices } from '@/imaging/types';
 import { createId } from '@/lib/createId';
 import { releaseTemporaryFile } from '@/lib/temporaryFiles';
-import { convertToJpeg } from '@/pdf/domain/images/convertToJpeg';
-import type { ImageFile, Services } from '@/services/types';
+import type { ImageFile } from '@/services/types';
 
 import type { DraftPage, PageOrigin } from '../types';
 import { GUIDE_CORNERS } from './cropGeometry';
@@ -12,13 +13,8 @@ import { getPagePath } from './draftStore';
 const MAX_PHOTO_SIDE = 3200;
 const PHOTO_ENCODING = { format: 'jpeg', quality: 92 } as const;
 
-type PageServices = Pick<
-  Services,
-  'appFiles' | 'sourceReader' | 'imageCodec' | 'skia'
->;
-
 async function normalizePhoto(
-  services: PageServices,
+  services: ImageServices,
   uri: string,
 ): Promise<ImageFile> {
   const { imageCodec, sourceReader, appFiles } = services;
@@ -38,7 +34,7 @@ async function normalizePhoto(
 
 /** Stores an upright copy of the photo at `uri` in the draft's directory. */
 export async function createDraftPage(
-  services: PageServices,
+  services: ImageServices,
   uri: string,
   origin: PageOrigin,
 ): Promise<DraftPage> {

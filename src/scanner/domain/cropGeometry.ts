@@ -18,7 +18,8 @@ function createInsetQuad(inset: number): Quad {
 export const GUIDE_CORNERS = createInsetQuad(GUIDE_INSET);
 export const FULL_CORNERS = createInsetQuad(0);
 
-export function isConvexClockwise(corners: Quad): boolean {
+/** Convex and clockwise, with a margin that keeps the warp stable. */
+export function isValidCrop(corners: Quad): boolean {
   'worklet';
   return corners.every(([x, y], index) => {
     const [nextX, nextY] = corners[(index + 1) % 4];
@@ -40,7 +41,7 @@ export function moveCorner(
   const moved = corners.map((corner, index) =>
     index === cornerIndex ? clampedTarget : corner,
   ) as Quad;
-  return isConvexClockwise(moved) ? moved : corners;
+  return isValidCrop(moved) ? moved : corners;
 }
 
 /** The same sheet in a picture rotated by `rotation`, again from the top left. */

@@ -2,7 +2,7 @@ import type { Quad, ScanPage } from '@/imaging/types';
 import { moveItem } from '@/lib/moveItem';
 
 import type { DraftPage } from '../types';
-import { GUIDE_CORNERS, isConvexClockwise } from './cropGeometry';
+import { GUIDE_CORNERS, isValidCrop } from './cropGeometry';
 
 export type PageEdits = Partial<
   Pick<ScanPage, 'corners' | 'filter' | 'rotation'>
@@ -49,7 +49,7 @@ export function reduceDraftPages(
       const isUntouched =
         pages.find((page) => page.id === action.pageId)?.corners ===
         GUIDE_CORNERS;
-      return isUntouched && isConvexClockwise(action.corners)
+      return isUntouched && isValidCrop(action.corners)
         ? editPage(pages, action.pageId, { corners: action.corners })
         : pages;
     }

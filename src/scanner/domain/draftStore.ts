@@ -8,7 +8,7 @@ import { splitFileName } from '@/naming/domain/fileNames';
 import type { AppPath, KeyValueStore, Services } from '@/services/types';
 
 import type { DraftPage } from '../types';
-import { FULL_CORNERS, isConvexClockwise } from './cropGeometry';
+import { FULL_CORNERS, isValidCrop } from './cropGeometry';
 
 const DRAFT_KEY = 'scan:draft';
 
@@ -21,7 +21,7 @@ const pageSchema = v.object({
   corners: v.fallback(
     v.pipe(
       v.tuple([pointSchema, pointSchema, pointSchema, pointSchema]),
-      v.check(isConvexClockwise),
+      v.check(isValidCrop),
     ),
     FULL_CORNERS,
   ),

@@ -1,19 +1,13 @@
 import { renderScanOutput } from '@/imaging/domain/scanPageRequest';
-import type { ScanPage } from '@/imaging/types';
+import type { ImageServices, ScanPage } from '@/imaging/types';
 import {
   writeImagePdf,
   type ImagePdfRequest,
 } from '@/pdf/domain/writeImagePdf';
 import type { RecognizedPage } from '@/reading/types';
 import type { PlannedOutput } from '@/saving/types';
-import type { Services } from '@/services/types';
 
 import type { ExportOptions } from '../types';
-
-type ExportServices = Pick<
-  Services,
-  'appFiles' | 'sourceReader' | 'imageCodec' | 'skia'
->;
 
 interface ScanExport extends Pick<
   ExportOptions,
@@ -27,7 +21,7 @@ interface ScanExport extends Pick<
 }
 
 function createPdfRequest(
-  services: ExportServices,
+  services: ImageServices,
   pages: ScanPage[],
   { pageSize, isSearchable, recognizeScanPage }: ScanExport,
 ): ImagePdfRequest {
@@ -53,7 +47,7 @@ function createPdfRequest(
 }
 
 export function planScanFiles(
-  services: ExportServices,
+  services: ImageServices,
   scanExport: ScanExport,
 ): PlannedOutput[] {
   return scanExport.documents.map(({ id, newName, pages }) => ({

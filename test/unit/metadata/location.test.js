@@ -1,8 +1,4 @@
 import {
-  createImage,
-  prependJpegSegment,
-} from '../image-structure/imageFixtures';
-import {
   addJpegXmp,
   createExifBlock,
   createJpeg,
@@ -10,6 +6,10 @@ import {
   GPS_TAGS,
   readMetadata,
 } from './metadataFixtures';
+import {
+  createImage,
+  prependJpegSegment,
+} from '../image-structure/imageFixtures';
 
 const ENTRY_LENGTH = 12;
 const RATIONAL_TYPE = 5;

@@ -2,12 +2,6 @@ import fc from 'fast-check';
 import { deflateSync } from 'node:zlib';
 
 import {
-  appendPngChunk,
-  concatBytes,
-  createImage,
-} from '../image-structure/imageFixtures';
-import { mutateBytes } from '../image-structure/mutateBytes';
-import {
   createExifBlock,
   createRawProfile,
   createXmp,
@@ -16,6 +10,12 @@ import {
   ISO_DATE,
   readMetadata,
 } from './metadataFixtures';
+import {
+  appendPngChunk,
+  concatBytes,
+  createImage,
+} from '../image-structure/imageFixtures';
+import { mutateBytes } from '../image-structure/mutateBytes';
 
 const XMP = createXmp(`xmp:CreateDate="${ISO_DATE}" tiff:Model="X100"`);
 const XMP_KEYWORD = 'XML:com.adobe.xmp\0';

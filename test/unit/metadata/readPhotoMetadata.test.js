@@ -1,13 +1,6 @@
 import { deflateSync } from 'node:zlib';
 
 import {
-  appendPngChunk,
-  appendWebpChunk,
-  concatBytes,
-  createImage,
-  prependJpegSegment,
-} from '../image-structure/imageFixtures';
-import {
   addJpegXmp,
   createExifBlock,
   createJpeg,
@@ -17,6 +10,13 @@ import {
   ISO_DATE,
   readMetadata,
 } from './metadataFixtures';
+import {
+  appendPngChunk,
+  appendWebpChunk,
+  concatBytes,
+  createImage,
+  prependJpegSegment,
+} from '../image-structure/imageFixtures';
 
 const OTHER_DATE = '2001:01:01 01:01:01';
 const DATED_EXIF = { IFD2: { DateTimeOriginal: EXIF_DATE } };

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 
 import { writeTemporaryFile } from '@/lib/temporaryFiles';
-import { recognizeImage } from '@/reading/domain/ocr/recognizeImage';
 import { loadUprightImage } from '@/reading/domain/ocr/loadUprightImage';
+import { recognizeImage } from '@/reading/domain/ocr/recognizeImage';
 
 import { generateImage } from '../../../bench/text/drawing';
 import { setUpImageServices } from '../scan-rendering/imageHarness';

@@ -1,5 +1,5 @@
+import { convertToPixelCorners } from '@/imaging/domain/homography';
 import { detectPageCorners } from '@/imaging/domain/page-detection/detectPageCorners';
-import { convertToPixelCorners } from '@/imaging/domain/scan-rendering/homography';
 import { writeTemporaryFile } from '@/lib/temporaryFiles';
 
 import { scoreDetection } from '../../../bench/corners/pageLabels';

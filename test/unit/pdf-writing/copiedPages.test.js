@@ -1,6 +1,5 @@
 import { CancellationError } from '@/tasks/domain/cancellation';
 
-import { readPdf } from '../../support/readPdf';
 import {
   createPdf,
   createStream,
@@ -8,6 +7,7 @@ import {
   createTextStream,
 } from './pdfFixtures';
 import { loadSource, selectPages, setUpPdfJob } from './pdfJob';
+import { readPdf } from '../../support/readPdf';
 
 const RED_FORM = createStream(
   '1 0 0 rg 0 0 200 100 re f',

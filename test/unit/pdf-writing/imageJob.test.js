@@ -3,6 +3,8 @@ import fc from 'fast-check';
 import { writeTemporaryFile } from '@/lib/temporaryFiles';
 import { CancellationError } from '@/tasks/domain/cancellation';
 
+import { createObjectLookup } from './pdfFixtures';
+import { setUpPdfJob } from './pdfJob';
 import { readPdf } from '../../support/readPdf';
 import {
   concatBytes,
@@ -10,8 +12,6 @@ import {
   overwriteBytes,
 } from '../image-structure/imageFixtures';
 import { mutateBytes } from '../image-structure/mutateBytes';
-import { createObjectLookup } from './pdfFixtures';
-import { setUpPdfJob } from './pdfJob';
 
 const job = setUpPdfJob();
 let jpeg;

@@ -1,11 +1,11 @@
+import { createObjectLookup } from './pdfFixtures';
+import { setUpPdfJob } from './pdfJob';
 import {
   concatBytes,
   createImage,
   insertBytes,
   prependJpegSegment,
 } from '../image-structure/imageFixtures';
-import { createObjectLookup } from './pdfFixtures';
-import { setUpPdfJob } from './pdfJob';
 
 const SECRET = 'PRIVATE-LOCATION';
 const COMMENT_SEGMENT = concatBytes([0xff, 0xfe, 0, SECRET.length + 2], SECRET);

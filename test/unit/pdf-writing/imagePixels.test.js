@@ -1,7 +1,5 @@
 import sharp from 'sharp';
 
-import { readPdf } from '../../support/readPdf';
-import { createImage } from '../image-structure/imageFixtures';
 import { setUpPdfJob } from './pdfJob';
 import {
   createQuadrantImage,
@@ -11,6 +9,8 @@ import {
   listQuadrantColors,
   QUADRANT_COLORS,
 } from './quadrantImages';
+import { readPdf } from '../../support/readPdf';
+import { createImage } from '../image-structure/imageFixtures';
 
 const job = setUpPdfJob();
 

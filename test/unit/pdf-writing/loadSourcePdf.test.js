@@ -8,12 +8,6 @@ import {
 } from '@/pdf/domain/organizeLimits';
 import { CancellationError } from '@/tasks/domain/cancellation';
 
-import { readPdf } from '../../support/readPdf';
-import {
-  concatBytes,
-  createSourceReader,
-} from '../image-structure/imageFixtures';
-import { mutateBytes } from '../image-structure/mutateBytes';
 import {
   createObjectLookup,
   createStream,
@@ -21,6 +15,12 @@ import {
   createTextStream,
 } from './pdfFixtures';
 import { loadSource, selectPages, setUpPdfJob } from './pdfJob';
+import { readPdf } from '../../support/readPdf';
+import {
+  concatBytes,
+  createSourceReader,
+} from '../image-structure/imageFixtures';
+import { mutateBytes } from '../image-structure/mutateBytes';
 
 const DAMAGED_ERROR = {
   name: 'UserFacingError',

@@ -1,6 +1,6 @@
-import { readPdf } from '../../support/readPdf';
 import { createPdf, createStream, createTextStream, FONT } from './pdfFixtures';
 import { loadSource, selectPages, setUpPdfJob } from './pdfJob';
+import { readPdf } from '../../support/readPdf';
 
 const RECT = '/Rect [0 0 9 9]';
 const FORM = '/Subtype /Form /BBox [0 0 200 100]';

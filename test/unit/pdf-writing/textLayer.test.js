@@ -1,4 +1,3 @@
-import { readPdf } from '../../support/readPdf';
 import { createObjectLookup } from './pdfFixtures';
 import { setUpPdfJob } from './pdfJob';
 import {
@@ -7,6 +6,7 @@ import {
   listQuadrantColors,
   QUADRANT_COLORS,
 } from './quadrantImages';
+import { readPdf } from '../../support/readPdf';
 
 const job = setUpPdfJob();
 let photo;

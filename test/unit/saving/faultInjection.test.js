@@ -2,13 +2,13 @@ import fc from 'fast-check';
 
 import { runJob } from '@/saving/domain/runJob';
 
+import { createToolPlanners } from './toolPlans';
 import { loadNodeSkia } from '../../../bench/services/skia';
 import {
   createFakeServices,
   createTaskContext,
 } from '../../fakes/fakeServices';
 import { DIRECTORY } from '../../fakes/memoryDirectory';
-import { createToolPlanners } from './toolPlans';
 
 // Each real yield waits for a timer, which would dominate the test's duration.
 jest.mock('@/lib/yieldToEventLoop', () => ({

@@ -9,13 +9,13 @@ import {
   reduceOrganizeJob,
 } from '@/organize-pdf/domain/organizeJob';
 import { planOrganizedPdfs } from '@/organize-pdf/domain/planOrganizedPdfs';
+import { loadSourcePdf } from '@/pdf/domain/loadSourcePdf';
+import { writeImagePdf } from '@/pdf/domain/writeImagePdf';
 import {
   createPdfExportJob,
   reducePdfExportJob,
 } from '@/pdf-to-image/domain/pdfExportJob';
 import { planPageImages } from '@/pdf-to-image/domain/planPageImages';
-import { loadSourcePdf } from '@/pdf/domain/loadSourcePdf';
-import { writeImagePdf } from '@/pdf/domain/writeImagePdf';
 import { planCopies } from '@/rename/domain/renameJob';
 import { GUIDE_CORNERS } from '@/scanner/domain/cropGeometry';
 import { planScanFiles } from '@/scanner/domain/planScanFiles';

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { computePageSize } from '@/imaging/domain/scan-rendering/computePageSize';
 import {
   composeHomographies,
   computeHomography,
   invertHomography,
-} from '@/imaging/domain/scan-rendering/homography';
+} from '@/imaging/domain/homography';
+import { computePageSize } from '@/imaging/domain/scan-rendering/computePageSize';
 
 import { A4_SIZE, projectCorners } from '../../../bench/text/generatePagePhoto';
 

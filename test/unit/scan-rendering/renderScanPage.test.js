@@ -3,9 +3,9 @@ import sharp from 'sharp';
 import { renderScanPage } from '@/imaging/domain/scan-rendering/renderScanPage';
 import { writeTemporaryFile } from '@/lib/temporaryFiles';
 
+import { decodePixels, setUpImageServices } from './imageHarness';
 import { generateImage } from '../../../bench/text/drawing';
 import { projectCorners } from '../../../bench/text/generatePagePhoto';
-import { decodePixels, setUpImageServices } from './imageHarness';
 
 const PHOTO_SIZE = { width: 450, height: 600 };
 const FULL_PICTURE = [

@@ -1,4 +1,4 @@
-import { runInSkiaScope } from '@/imaging/domain/scan-rendering/skiaScope';
+import { runInSkiaScope } from '@/imaging/domain/skia/skiaScope';
 
 test('resources outlive the asynchronous work and are then disposed', async () => {
   const resource = { dispose: jest.fn() };

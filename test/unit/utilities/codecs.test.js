@@ -7,8 +7,8 @@ import {
 } from '@/utilities/domain/base64Codec';
 import { decodeUrlText, encodeUrlText } from '@/utilities/domain/urlCodec';
 
-import { mutateText } from '../text/mutateText';
 import { runWithHermesBuiltIns } from './runWithHermesBuiltIns';
+import { mutateText } from '../text/mutateText';
 
 describe.each([
   ['URL', encodeUrlText, decodeUrlText],

@@ -1,7 +1,7 @@
-import type { Quad } from '../../types';
 import { loadFeatureMaps, type PageDetectionServices } from './loadFeatureMaps';
 import { locatePage } from './locatePage';
 import { runStages } from './runStages';
+import type { Quad } from '../../types';
 
 /**
  * Resolves to the page's corners as fractions of the upright image, or to null

@@ -1,5 +1,5 @@
-import type { Point } from '../../types';
 import type { FeatureMaps, Line } from './types';
+import type { Point } from '../../types';
 
 export const MIN_EDGE_CONTRAST = 2;
 

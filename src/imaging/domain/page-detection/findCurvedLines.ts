@@ -1,4 +1,3 @@
-import type { Point } from '../../types';
 import type { Segment } from './findSegments';
 import {
   addMoments,
@@ -8,6 +7,7 @@ import {
   getOffset,
 } from './lines';
 import type { EdgeLine } from './types';
+import type { Point } from '../../types';
 
 const MAX_SEGMENT_COUNT = 50;
 const MAX_LINE_COUNT = 6;

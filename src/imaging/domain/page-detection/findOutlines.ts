@@ -1,6 +1,6 @@
-import type { Size } from '../../types';
 import { getSupport, type LineProfile } from './lineProfiles';
 import { getAngleSine, getCrossingPosition, getLinePoint } from './lines';
+import type { Size } from '../../types';
 
 /** Corners are between 45° and 135°. */
 const MIN_CORNER_SINE = 0.7;

@@ -1,4 +1,3 @@
-import type { Point } from '../../types';
 import {
   EDGE_CLEARANCE,
   getLuminance,
@@ -16,6 +15,7 @@ import {
 import { getMean, selectBest } from './statistics';
 import { traceEdgeChains } from './traceEdgeChains';
 import type { FeatureMaps, Line } from './types';
+import type { Point } from '../../types';
 
 const MIN_POINT_COUNT = 6;
 const MAX_BEND_PIXELS = 1.5;

@@ -1,6 +1,6 @@
-import type { Point } from '../../types';
 import { getLuminance, getSurfaceColor } from './colors';
 import type { FeatureMaps } from './types';
+import type { Point } from '../../types';
 
 const MAX_INK_BRIGHTNESS = 0.85;
 const NOISE_LEVEL = 5;

@@ -1,5 +1,5 @@
-import type { Point } from '../../types';
 import type { Line } from './types';
+import type { Point } from '../../types';
 
 /** Sums over a set of points, from which a least-squares line follows. */
 export interface Moments {

@@ -1,24 +1,17 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import type { Services } from '@/services/types';
-
-import { readRgbaPixels } from '../scan-rendering/readRgbaPixels';
-import { renderShader } from '../scan-rendering/renderShader';
-import {
-  createResizeShader,
-  createRuntimeShader,
-} from '../scan-rendering/shaders';
-import { getImageSize } from '../scan-rendering/sizes';
-import { runInSkiaScope, type SkiaScope } from '../scan-rendering/skiaScope';
-import { decodeImageFile, renderImage } from '../skiaImages';
+import type { ImageServices } from '../../types';
+import { getImageSize } from '../sizes';
 import { GRADIENT_SHADER, THINNING_SHADER } from './edgeShaders';
 import { removeDarkStrokes } from './removeDarkStrokes';
 import type { FeatureMaps } from './types';
+import { readRgbaPixels } from '../skia/readRgbaPixels';
+import { renderShader } from '../skia/renderShader';
+import { createResizeShader, createRuntimeShader } from '../skia/shaders';
+import { decodeImageFile, renderImage } from '../skia/skiaImages';
+import { runInSkiaScope, type SkiaScope } from '../skia/skiaScope';
 
-export type PageDetectionServices = Pick<
-  Services,
-  'imageCodec' | 'skia' | 'sourceReader' | 'appFiles'
->;
+export type PageDetectionServices = ImageServices;
 
 /** The pixel distances in this directory assume a copy of about this size. */
 const DETECTION_MAX_SIDE = 480;

@@ -1,4 +1,3 @@
-import type { Quad } from '../../types';
 import { findCurvedLines } from './findCurvedLines';
 import { findOutlines } from './findOutlines';
 import { findSegments } from './findSegments';
@@ -20,6 +19,7 @@ import { scoreCandidate } from './scoreCandidate';
 import { selectCandidates } from './selectCandidates';
 import { selectBest } from './statistics';
 import type { EdgeLine, FeatureMaps, QuadCandidate } from './types';
+import type { Quad } from '../../types';
 
 function getImageBorders(maps: FeatureMaps): EdgeLine[] {
   return getSides(getImageCorners(maps)).map(({ line }) => ({

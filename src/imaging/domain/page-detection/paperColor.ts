@@ -1,8 +1,8 @@
-import type { Quad } from '../../types';
 import { getLuminance, getMaterialDistance, getSurfaceColor } from './colors';
 import { getGridPoints, getImageCorners } from './quads';
 import { saturate, selectBest } from './statistics';
 import type { Color, FeatureMaps } from './types';
+import type { Quad } from '../../types';
 
 const GRID_SIZE = 5;
 

@@ -1,4 +1,3 @@
-import type { Point, Quad, Size } from '../../types';
 import {
   createLine,
   getCrossingPosition,
@@ -7,6 +6,7 @@ import {
   getOffset,
 } from './lines';
 import type { Line } from './types';
+import type { Point, Quad, Size } from '../../types';
 
 export interface Side {
   /** Starts at one corner and points at the next. */

@@ -1,9 +1,11 @@
 import type { BlendMode, SkImage } from '@shopify/react-native-skia';
 
+import { passCheckpoint } from '@/tasks/domain/checkpoint';
+
 import type { Point } from '../../types';
-import { getImageSize, scaleSize } from '../scan-rendering/sizes';
-import type { SkiaScope } from '../scan-rendering/skiaScope';
-import { renderImage } from '../skiaImages';
+import { getImageSize, scaleSize } from '../sizes';
+import { renderImage } from '../skia/skiaImages';
+import type { SkiaScope } from '../skia/skiaScope';
 
 // Values of Skia's BlendMode enum, whose module cannot be loaded in Node.
 const BLEND_MODE_DARKEN: BlendMode = 16;
@@ -54,7 +56,7 @@ export async function removeDarkStrokes(
         for (const [x, y] of shifts) canvas.drawImage(source, x, y, paint);
       }),
     );
-    await yieldIfDue();
+    await passCheckpoint();
   }
   return result;
 }

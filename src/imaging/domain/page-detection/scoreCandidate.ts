@@ -1,4 +1,3 @@
-import type { Size } from '../../types';
 import { getSurfaceChange } from './colors';
 import { createLine, getAngleSine } from './lines';
 import { getPaperSimilarity } from './paperColor';
@@ -9,6 +8,7 @@ import type {
   SideSample,
 } from './sampleAppearance';
 import { getMean, saturate } from './statistics';
+import type { Size } from '../../types';
 
 /**
  * Evidence for a page is positive, and evidence against it is negative. The

@@ -1,4 +1,3 @@
-import type { Size } from '../../types';
 import type { Outline } from './findOutlines';
 import {
   getAreaFraction,
@@ -9,6 +8,7 @@ import {
 } from './quads';
 import { selectBest } from './statistics';
 import type { QuadCandidate } from './types';
+import type { Size } from '../../types';
 
 const MAX_OUTLINE_COUNT = 800;
 const MAX_CANDIDATE_COUNT = 50;

@@ -1,6 +1,6 @@
-import type { Point } from '../../types';
 import { getEdgePoint, HALF_TURN, MIN_EDGE_CONTRAST } from './edgePixels';
 import type { FeatureMaps } from './types';
+import type { Point } from '../../types';
 
 /** About 22°. */
 const MAX_ANGLE_DEVIATION = 31;

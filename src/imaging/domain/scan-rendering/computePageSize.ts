@@ -1,11 +1,8 @@
-import type { Point, Quad, Size } from '../../types';
 import { estimateAspectRatio } from './estimateAspectRatio';
-import { convertToPixelCorners } from './homography';
-import { getLongerSide, getScaleForArea, scaleSize } from './sizes';
-
-function getDistance([startX, startY]: Point, [endX, endY]: Point): number {
-  return Math.hypot(endX - startX, endY - startY);
-}
+import type { Quad, Size } from '../../types';
+import { convertToPixelCorners } from '../homography';
+import { getDistance } from '../page-detection/lines';
+import { getLongerSide, getScaleForArea, scaleSize } from '../sizes';
 
 /**
  * The pixel size of the corrected page: the sheet's proportions, at about the

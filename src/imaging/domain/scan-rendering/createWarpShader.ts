@@ -1,18 +1,18 @@
 import type { SkImage, SkShader } from '@shopify/react-native-skia';
 
-import type { Quad, Size } from '../../types';
 import { computePageSize } from './computePageSize';
+import type { Quad, Size } from '../../types';
 import {
   composeHomographies,
   computeHomography,
   convertToPixelCorners,
   getResizeMatrix,
   invertHomography,
-} from './homography';
-import { resizeImage } from './renderShader';
-import { createImageShader } from './shaders';
-import { getImageSize, getScaleForArea, scaleSize } from './sizes';
-import type { SkiaScope } from './skiaScope';
+} from '../homography';
+import { getImageSize, getScaleForArea, scaleSize } from '../sizes';
+import { resizeImage } from '../skia/renderShader';
+import { createImageShader } from '../skia/shaders';
+import type { SkiaScope } from '../skia/skiaScope';
 
 // Below this scale, bilinear sampling skips source pixels and text aliases.
 const MIN_SAMPLING_SCALE = 0.5;

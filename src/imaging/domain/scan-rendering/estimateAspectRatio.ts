@@ -1,5 +1,5 @@
 import type { Quad, Size } from '../../types';
-import { computeHomography } from './homography';
+import { computeHomography } from '../homography';
 
 /** A side of the sheet in camera space, with `z` divided by the focal length. */
 interface SheetAxis {

@@ -1,10 +1,12 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import { passCheckpoint } from '@/tasks/domain/checkpoint';
+
 import { fillEnclosedRegions } from './fillEnclosedRegions';
 import { findLightText } from './findLightText';
 import { dilateImage, erodeImage, findBrightestPixel } from './morphology';
-import { applySksl } from './renderShader';
-import type { SkiaScope } from './skiaScope';
+import { applySksl } from '../skia/renderShader';
+import type { SkiaScope } from '../skia/skiaScope';
 
 /** A fixed area, so that a thumbnail and a full page get the same estimate. */
 export const PAPER_SAMPLE_PIXEL_COUNT = 60_000;
@@ -57,12 +59,12 @@ export async function estimatePaper(
   polarityMap: SkImage,
 ): Promise<SkImage> {
   const background = removeText(scope, sample);
-  await scope.yieldIfDue();
+  await passCheckpoint();
 
   const regions = erodeImage(scope, background, { side: 3, stride: 3 });
   const surroundings = await fillEnclosedRegions(scope, regions);
   const lightText = findLightText(scope, background, polarityMap);
-  await scope.yieldIfDue();
+  await passCheckpoint();
 
   const darkestNearbyRatio = erodeImage(
     scope,

@@ -1,7 +1,9 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { applySksl } from './renderShader';
-import type { SkiaScope } from './skiaScope';
+import { passCheckpoint } from '@/tasks/domain/checkpoint';
+
+import { applySksl } from '../skia/renderShader';
+import type { SkiaScope } from '../skia/skiaScope';
 
 // Each pass advances one pixel from the border of a thumbnail-sized image.
 const PASS_COUNT = 26;
@@ -43,7 +45,7 @@ export async function fillEnclosedRegions(
   let marker = applySksl(scope, getBorderMarkerSksl(image), [image]);
   for (let passIndex = 0; passIndex < PASS_COUNT; passIndex++) {
     marker = applySksl(scope, RECONSTRUCTION_SKSL, [marker, image]);
-    await scope.yieldIfDue();
+    await passCheckpoint();
   }
   return marker;
 }

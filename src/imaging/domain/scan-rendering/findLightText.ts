@@ -1,8 +1,8 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { dilateImage, erodeImage, findBrightestPixel } from './morphology';
-import { applySksl } from './renderShader';
-import type { SkiaScope } from './skiaScope';
+import { applySksl } from '../skia/renderShader';
+import type { SkiaScope } from '../skia/skiaScope';
 
 // Dark votes nearby cancel the light votes from the gaps in bold dark text.
 const SMALL_TEXT_MASK_SKSL = `

@@ -2,9 +2,9 @@
 // of an image because they treat the outside as transparent.
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { applySksl } from './renderShader';
-import { getImageSize, getLongerSide } from './sizes';
-import type { SkiaScope } from './skiaScope';
+import { getImageSize, getLongerSide } from '../sizes';
+import { applySksl } from '../skia/renderShader';
+import type { SkiaScope } from '../skia/skiaScope';
 
 interface SquareWindow {
   side: number;

@@ -1,11 +1,11 @@
 import type { SkImage, SkShader } from '@shopify/react-native-skia';
 
 import type { Size } from '../../types';
-import { renderShader } from './renderShader';
-import { createRuntimeShader } from './shaders';
-import { scaleSizeToArea } from './sizes';
-import type { SkiaScope } from './skiaScope';
+import { scaleSizeToArea } from '../sizes';
 import { createGrayscaleShader } from './toneShaders';
+import { renderShader } from '../skia/renderShader';
+import { createRuntimeShader } from '../skia/shaders';
+import type { SkiaScope } from '../skia/skiaScope';
 
 const CELL_COUNT = 1200;
 const SAMPLES_PER_SIDE = 8;

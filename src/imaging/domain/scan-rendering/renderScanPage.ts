@@ -1,22 +1,23 @@
 import type { SkImage, SkShader } from '@shopify/react-native-skia';
 
 import type { ImageFile, Services } from '@/services/types';
+import { passCheckpoint } from '@/tasks/domain/checkpoint';
 
-import type { Quad, Rotation, ScanFilter, Size } from '../../types';
-import { decodeImageFile, writeTemporaryImage } from '../skiaImages';
 import { computePageSize } from './computePageSize';
 import { createWarpShader } from './createWarpShader';
 import { estimatePaper, PAPER_SAMPLE_PIXEL_COUNT } from './estimatePaper';
 import { renderPolarityMap } from './renderPolarityMap';
-import { renderShader } from './renderShader';
-import { createResizeShader } from './shaders';
-import { getImageSize, scaleSizeToArea } from './sizes';
-import { runInSkiaScope, type SkiaScope } from './skiaScope';
 import {
   createGrayscaleShader,
   createShadowRemovalShader,
   type ToneCurve,
 } from './toneShaders';
+import type { Quad, Rotation, ScanFilter, Size } from '../../types';
+import { getImageSize, scaleSizeToArea } from '../sizes';
+import { renderShader } from '../skia/renderShader';
+import { createResizeShader } from '../skia/shaders';
+import { decodeImageFile, writeTemporaryImage } from '../skia/skiaImages';
+import { runInSkiaScope, type SkiaScope } from '../skia/skiaScope';
 
 export interface ScanPageSource {
   /** An upright image without an EXIF orientation. */
@@ -101,7 +102,7 @@ export function renderScanPage(
 ): Promise<ImageFile> {
   return runInSkiaScope(services.skia, async (scope) => {
     const photo = scope.track(await decodeImageFile(services, page.imageUri));
-    await scope.yieldIfDue();
+    await passCheckpoint();
     const corners = rotateCornerOrder(page.corners, page.rotation);
     const size = computePageSize(corners, getImageSize(photo), maxSide);
     const createPageShader = PAGE_SHADER_FACTORIES[page.filter];

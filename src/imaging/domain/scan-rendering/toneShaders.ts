@@ -1,7 +1,7 @@
 import type { SkShader } from '@shopify/react-native-skia';
 
-import { createRuntimeShader } from './shaders';
-import type { SkiaScope } from './skiaScope';
+import { createRuntimeShader } from '../skia/shaders';
+import type { SkiaScope } from '../skia/skiaScope';
 
 /** Both points are fractions of the paper's brightness. */
 export interface ToneCurve {

@@ -26,7 +26,7 @@ const schema = v.object({
 
 export type CounterBlock = v.InferOutput<typeof schema>;
 
-export function formatCounter(block: CounterBlock, value: number): string {
+function formatCounter(block: CounterBlock, value: number): string {
   return String(value).padStart(block.padWidth, '0');
 }
 

@@ -1,5 +1,5 @@
-import type { PageFieldName, PageFields } from '../../pageFieldTypes';
 import type { BlockOutput } from './blockDefinition';
+import type { PageFieldName, PageFields } from '../../pageFieldTypes';
 
 export function renderPageField(
   pageFields: PageFields | undefined,

@@ -9,10 +9,9 @@ import {
 } from 'pdf-lib/cjs';
 
 import { throwIfCancelled } from '@/tasks/domain/cancellation';
+import { passCheckpoint } from '@/tasks/domain/checkpoint';
 
-import { passCheckpoint } from '../checkpoint';
 import { createDamagedPdfError } from '../loadSourcePdf';
-import type { PdfWriter } from '../writing/PdfWriter';
 import { isExcluded, type PageSelection } from './pageSelection';
 import {
   listOwnStreams,
@@ -20,6 +19,7 @@ import {
   pruneResources,
 } from './pruneResources';
 import { rewriteEntry } from './rewriteEntry';
+import type { PdfWriter } from '../writing/PdfWriter';
 
 /** pdf-lib reads a lowercase escape such as `#e9` as three literal characters. */
 function repairName(name: PDFName): PDFName {

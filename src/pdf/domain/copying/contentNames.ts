@@ -1,6 +1,7 @@
 import { arrayAsString } from 'pdf-lib/cjs';
 
-import { passCheckpoint } from '../checkpoint';
+import { passCheckpoint } from '@/tasks/domain/checkpoint';
+
 import { findTokenEnd, hasKeywordAt, skipWhitespace } from '../parsing/syntax';
 
 const SLASH = 0x2f;

@@ -2,9 +2,9 @@ import { type PDFDict, PDFName } from 'pdf-lib/cjs';
 
 import type { Rotation } from '@/imaging/types';
 
+import type { ObjectCopier } from './ObjectCopier';
 import { getKeyName, lookupDicts, lookupNumber } from '../parsing/dictEntries';
 import { listContentStreams } from '../parsing/listPages';
-import type { ObjectCopier } from './ObjectCopier';
 
 // Other entries, such as article beads, tie a page to its source document.
 const COPIED_KEYS = [

@@ -6,13 +6,13 @@ import {
   type PDFObject,
 } from 'pdf-lib/cjs';
 
+import type { ObjectCopier } from './ObjectCopier';
 import {
   isString,
   lookupDict,
   lookupNumber,
   lookupValue,
 } from '../parsing/dictEntries';
-import type { ObjectCopier } from './ObjectCopier';
 
 /** Fields with the same name share one value, so a later source's are renamed. */
 function getUniqueName(name: string, takenNames: Set<string>): string {

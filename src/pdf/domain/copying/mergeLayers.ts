@@ -5,13 +5,13 @@ import {
   type PDFRef,
 } from 'pdf-lib/cjs';
 
+import type { ObjectCopier } from './ObjectCopier';
 import {
   lookupDict,
   lookupDicts,
   lookupElements,
   lookupName,
 } from '../parsing/dictEntries';
-import type { ObjectCopier } from './ObjectCopier';
 
 function readLayers(copier: ObjectCopier) {
   const listCopiedRefs = (dict: PDFDict | undefined, key: string): PDFRef[] =>

@@ -1,6 +1,7 @@
 import { PDFDict, type PDFObject } from 'pdf-lib/cjs';
 
-import { passCheckpoint } from '../checkpoint';
+import { passCheckpoint } from '@/tasks/domain/checkpoint';
+
 import type { SourcePdf } from '../loadSourcePdf';
 import {
   isString,

@@ -1,5 +1,6 @@
 import { PDFDict, PDFName, type PDFObject, PDFRawStream } from 'pdf-lib/cjs';
 
+import { findContentNames } from './contentNames';
 import { decodeStream } from '../parsing/decodeStream';
 import {
   getKeyName,
@@ -7,7 +8,6 @@ import {
   lookupName,
   lookupValue,
 } from '../parsing/dictEntries';
-import { findContentNames } from './contentNames';
 
 // ColorSpace is kept whole because its Default entries apply without a mention.
 const PRUNED_CATEGORIES = [

@@ -1,8 +1,8 @@
 import { PDFArray, PDFDict, PDFName, type PDFObject } from 'pdf-lib/cjs';
 
+import { isExcluded, type PageSelection } from './pageSelection';
 import { lookupDict, lookupName, lookupValue } from '../parsing/dictEntries';
 import { resolveDestination } from '../parsing/namedDestinations';
-import { isExcluded, type PageSelection } from './pageSelection';
 
 /** Names could clash in a merged file, so destinations become explicit. */
 function rewriteDestination(

@@ -1,6 +1,6 @@
 import { END_OF_IMAGE } from '@/imaging/domain/image-structure/jpegMarkers';
+import { passCheckpoint } from '@/tasks/domain/checkpoint';
 
-import { passCheckpoint } from '../checkpoint';
 import { findMarkerInRange } from './findMarkerInRange';
 import { MARKER_LENGTH } from './jpegSegments';
 

@@ -3,14 +3,14 @@ import { writeTemporaryFile } from '@/lib/temporaryFiles';
 import type { AppFiles } from '@/services/types';
 
 import { joinChunks } from '../byteChunks';
-import type {
-  PageText,
-  RecognizeText,
-} from '../text-layer/createTextOperators';
 import type { EmbeddableJpeg } from './extractJpeg';
 import { createOrientationSegment } from './jpegSegments';
 import { type JpegOptions, loadJpeg } from './loadJpeg';
 import { rotateOrientation } from './orientation';
+import type {
+  PageText,
+  RecognizeText,
+} from '../text-layer/createTextOperators';
 
 export interface ImagePage {
   jpeg: EmbeddableJpeg;

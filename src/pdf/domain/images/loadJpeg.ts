@@ -1,16 +1,17 @@
+import { convertToJpeg } from '@/imaging/domain/convertToJpeg';
 import { readImageStructure } from '@/imaging/domain/image-structure/readImageStructure';
 import type {
   ImageStructure,
   JpegStructure,
 } from '@/imaging/domain/image-structure/types';
+import type { ImageServices } from '@/imaging/types';
 import { throwIfCancelled } from '@/tasks/domain/cancellation';
 
 import { countBytes } from '../byteChunks';
-import { convertToJpeg, type ImagePdfServices } from './convertToJpeg';
 import { type EmbeddableJpeg, extractJpeg, isEmbeddable } from './extractJpeg';
 
 export interface JpegOptions {
-  services: ImagePdfServices;
+  services: ImageServices;
   quality: number;
   signal: AbortSignal;
 }

@@ -10,8 +10,8 @@ import {
   RESTART_INTERVAL,
   START_OF_SCAN,
 } from '@/imaging/domain/image-structure/jpegMarkers';
+import { passCheckpoint } from '@/tasks/domain/checkpoint';
 
-import { passCheckpoint } from '../checkpoint';
 import { findMarkerInRange } from './findMarkerInRange';
 import {
   isMetadataMarker,

@@ -8,6 +8,9 @@ import {
 
 import type { PageSetup } from '../../types';
 import { computePageLayout } from '../pageLayout';
+import type { EmbeddableJpeg } from './extractJpeg';
+import type { ImagePage } from './loadImagePage';
+import { computeImageMatrix, getDisplayedSize } from './orientation';
 import {
   createTextOperators,
   TEXT_FONT_NAME,
@@ -15,9 +18,6 @@ import {
 import type { InvisibleFont } from '../text-layer/InvisibleFont';
 import type { PdfWriter } from '../writing/PdfWriter';
 import { roundNumbers } from '../writing/roundNumbers';
-import type { EmbeddableJpeg } from './extractJpeg';
-import type { ImagePage } from './loadImagePage';
-import { computeImageMatrix, getDisplayedSize } from './orientation';
 
 const IMAGE_NAME = 'Image';
 const DEVICE_COLOR_SPACES: Record<number, string> = {

@@ -1,8 +1,8 @@
 import { decodePDFRawStream, type PDFRawStream } from 'pdf-lib/cjs';
 
 import { BYTES_PER_MEGABYTE } from '@/lib/format';
+import { passCheckpoint } from '@/tasks/domain/checkpoint';
 
-import { passCheckpoint } from '../checkpoint';
 import { lookupDict, lookupDicts, lookupNumber } from './dictEntries';
 
 const CHUNK_BYTES = 32 * 1024;

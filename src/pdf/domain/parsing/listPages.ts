@@ -1,6 +1,7 @@
 import { PDFArray, PDFDict, PDFName, PDFNull, PDFRawStream } from 'pdf-lib/cjs';
 
-import { passCheckpoint } from '../checkpoint';
+import { passCheckpoint } from '@/tasks/domain/checkpoint';
+
 import { getKeyName, lookupElements, lookupName } from './dictEntries';
 
 const INHERITED_KEYS = ['Resources', 'MediaBox', 'CropBox', 'Rotate'].map(

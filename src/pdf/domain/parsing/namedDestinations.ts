@@ -1,6 +1,7 @@
 import { PDFArray, PDFDict, PDFName, type PDFObject } from 'pdf-lib/cjs';
 
-import { passCheckpoint } from '../checkpoint';
+import { passCheckpoint } from '@/tasks/domain/checkpoint';
+
 import {
   isString,
   lookupDict,

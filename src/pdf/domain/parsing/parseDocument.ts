@@ -6,7 +6,8 @@ import {
   PDFRawStream,
 } from 'pdf-lib/cjs';
 
-import { passCheckpoint } from '../checkpoint';
+import { passCheckpoint } from '@/tasks/domain/checkpoint';
+
 import { decodeStream } from './decodeStream';
 import { isStreamOfType, lookupDict, lookupNumber } from './dictEntries';
 import { EncryptedPdfError } from './pdfErrors';

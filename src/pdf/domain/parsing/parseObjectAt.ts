@@ -9,7 +9,8 @@ import {
   PDFRawStream,
 } from 'pdf-lib/cjs';
 
-import { passCheckpoint } from '../checkpoint';
+import { passCheckpoint } from '@/tasks/domain/checkpoint';
+
 import {
   findKeyword,
   hasKeywordAt,

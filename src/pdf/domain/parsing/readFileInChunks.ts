@@ -1,7 +1,6 @@
 import { BYTES_PER_MEGABYTE } from '@/lib/format';
 import type { SourceReader } from '@/services/types';
-
-import { passCheckpoint } from '../checkpoint';
+import { passCheckpoint } from '@/tasks/domain/checkpoint';
 
 const CHUNK_BYTES = 2 * BYTES_PER_MEGABYTE;
 

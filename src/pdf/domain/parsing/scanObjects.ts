@@ -6,7 +6,8 @@ import {
   PDFRef,
 } from 'pdf-lib/cjs';
 
-import { passCheckpoint } from '../checkpoint';
+import { passCheckpoint } from '@/tasks/domain/checkpoint';
+
 import { MAX_ORGANIZE_OBJECTS } from '../organizeLimits';
 import { isStreamOfType, lookupNumber } from './dictEntries';
 import { parseObjectAt } from './parseObjectAt';

@@ -1,6 +1,5 @@
 import { PDFHexString, type PDFRef, PDFString } from 'pdf-lib/cjs';
 
-import type { PdfWriter } from '../writing/PdfWriter';
 import {
   ASCENT,
   createFontFile,
@@ -11,6 +10,7 @@ import {
   GLYPH_WIDTH,
 } from './createFontFile';
 import { createUnicodeMap, formatCode } from './createUnicodeMap';
+import type { PdfWriter } from '../writing/PdfWriter';
 
 const FIXED_PITCH_FLAG = 1;
 const SYMBOLIC_FLAG = 4;

@@ -14,10 +14,10 @@ import type { Size } from '@/imaging/types';
 import type { BoundingBox, TextBlock } from '@/services/types';
 
 import type { Rectangle } from '../pageLayout';
-import { roundNumbers } from '../writing/roundNumbers';
 import { DESCENT, GLYPH_WIDTH, UNITS_PER_EM } from './createFontFile';
 import type { InvisibleFont } from './InvisibleFont';
 import { listVisualCharacters } from './listVisualCharacters';
+import { roundNumbers } from '../writing/roundNumbers';
 
 /** Boxes are measured from the top left of an image of this size. */
 export interface PageText extends Size {

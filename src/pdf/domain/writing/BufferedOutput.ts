@@ -1,6 +1,5 @@
 import type { FileWriter } from '@/services/types';
-
-import { passCheckpoint } from '../checkpoint';
+import { passCheckpoint } from '@/tasks/domain/checkpoint';
 
 const BUFFER_BYTES = 64 * 1024;
 const MAX_APPEND_BYTES = 1024 * 1024;

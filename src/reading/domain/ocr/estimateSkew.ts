@@ -1,16 +1,16 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import { getImageSize } from '@/imaging/domain/sizes';
 import {
   BYTES_PER_PIXEL,
   readRgbaPixels,
-} from '@/imaging/domain/scan-rendering/readRgbaPixels';
-import { renderShader } from '@/imaging/domain/scan-rendering/renderShader';
+} from '@/imaging/domain/skia/readRgbaPixels';
+import { renderShader } from '@/imaging/domain/skia/renderShader';
 import {
   createResizeShader,
   createRuntimeShader,
-} from '@/imaging/domain/scan-rendering/shaders';
-import { getImageSize } from '@/imaging/domain/scan-rendering/sizes';
-import type { SkiaScope } from '@/imaging/domain/scan-rendering/skiaScope';
+} from '@/imaging/domain/skia/shaders';
+import type { SkiaScope } from '@/imaging/domain/skia/skiaScope';
 
 /** `count` slopes, `step` apart and symmetric around `center`. */
 interface SlopeRange {

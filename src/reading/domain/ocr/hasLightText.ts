@@ -3,7 +3,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import {
   BYTES_PER_PIXEL,
   readRgbaPixels,
-} from '@/imaging/domain/scan-rendering/readRgbaPixels';
+} from '@/imaging/domain/skia/readRgbaPixels';
 
 const MIN_VOTE_RATIO = 2;
 

@@ -1,17 +1,9 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { readImageStructure } from '@/imaging/domain/image-structure/readImageStructure';
-import {
-  getLongerSide,
-  scaleSizeToArea,
-} from '@/imaging/domain/scan-rendering/sizes';
-import { decodeImageFile } from '@/imaging/domain/skiaImages';
-import type { Services } from '@/services/types';
-
-export type ImageServices = Pick<
-  Services,
-  'imageCodec' | 'skia' | 'sourceReader' | 'appFiles'
->;
+import { getLongerSide, scaleSizeToArea } from '@/imaging/domain/sizes';
+import { decodeImageFile } from '@/imaging/domain/skia/skiaImages';
+import type { ImageServices } from '@/imaging/types';
 
 // A limit on the area, not on a side, keeps a long receipt wide enough to read.
 const MAX_PIXEL_COUNT = 4_500_000;

@@ -7,7 +7,7 @@ import { getHeight, getWidth } from './lineGeometry';
 // A shorter line can be taller than wide even when it is upright.
 const MIN_ELONGATED_LINE_LENGTH = 4;
 
-function isSideways(lines: TextBlock[]): boolean {
+export function isSideways(lines: TextBlock[]): boolean {
   const elongatedLines = lines.filter(
     ({ text }) => text.length >= MIN_ELONGATED_LINE_LENGTH,
   );

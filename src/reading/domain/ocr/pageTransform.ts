@@ -1,8 +1,5 @@
-import {
-  type Homography,
-  invertHomography,
-} from '@/imaging/domain/scan-rendering/homography';
-import { scaleSize } from '@/imaging/domain/scan-rendering/sizes';
+import { type Homography, invertHomography } from '@/imaging/domain/homography';
+import { scaleSize } from '@/imaging/domain/sizes';
 import type { Size } from '@/imaging/types';
 import type { BoundingBox } from '@/services/types';
 

@@ -1,40 +1,40 @@
 import type { SkImage, SkShader } from '@shopify/react-native-skia';
 
 import {
+  composeHomographies,
+  getResizeMatrix,
+} from '@/imaging/domain/homography';
+import {
   estimatePaper,
   PAPER_SAMPLE_PIXEL_COUNT,
 } from '@/imaging/domain/scan-rendering/estimatePaper';
-import {
-  composeHomographies,
-  getResizeMatrix,
-} from '@/imaging/domain/scan-rendering/homography';
 import { renderPolarityMap } from '@/imaging/domain/scan-rendering/renderPolarityMap';
-import { renderShader } from '@/imaging/domain/scan-rendering/renderShader';
-import {
-  createImageShader,
-  createResizeShader,
-} from '@/imaging/domain/scan-rendering/shaders';
-import {
-  getImageSize,
-  getScaleForArea,
-  scaleSizeToArea,
-} from '@/imaging/domain/scan-rendering/sizes';
-import {
-  runInSkiaScope,
-  type SkiaScope,
-} from '@/imaging/domain/scan-rendering/skiaScope';
 import {
   createGrayscaleShader,
   createNegativeShader,
   createShadowRemovalShader,
   type ToneCurve,
 } from '@/imaging/domain/scan-rendering/toneShaders';
-import { writeTemporaryImage } from '@/imaging/domain/skiaImages';
-import type { Size } from '@/imaging/types';
+import {
+  getImageSize,
+  getScaleForArea,
+  scaleSizeToArea,
+} from '@/imaging/domain/sizes';
+import { renderShader } from '@/imaging/domain/skia/renderShader';
+import {
+  createImageShader,
+  createResizeShader,
+} from '@/imaging/domain/skia/shaders';
+import { writeTemporaryImage } from '@/imaging/domain/skia/skiaImages';
+import {
+  runInSkiaScope,
+  type SkiaScope,
+} from '@/imaging/domain/skia/skiaScope';
+import type { ImageServices, Size } from '@/imaging/types';
 
 import { estimateSkew } from './estimateSkew';
 import { hasLightText } from './hasLightText';
-import { type ImageServices, loadUprightImage } from './loadUprightImage';
+import { loadUprightImage } from './loadUprightImage';
 import { createPageTransform, type PageTransform } from './pageTransform';
 
 export interface PreparedImage {

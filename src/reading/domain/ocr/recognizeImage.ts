@@ -1,10 +1,10 @@
+import type { ImageServices } from '@/imaging/types';
 import type { Services } from '@/services/types';
 
-import type { RecognizedPage } from '../../types';
-import type { ImageServices } from './loadUprightImage';
 import { orderLines } from './orderLines';
 import { mapBoxToInput } from './pageTransform';
 import { prepareImage } from './prepareImage';
+import type { RecognizedPage } from '../../types';
 
 /**
  * Reads a JPEG, PNG or WebP. Rejects when the file is unreadable or the engine

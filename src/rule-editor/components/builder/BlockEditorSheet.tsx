@@ -11,8 +11,8 @@ import { getBlockDefinition } from '@/naming/domain/blockDefinitions';
 import { removeBlock } from '@/naming/domain/rules';
 import type { RenameBlock } from '@/naming/types';
 
-import type { PreviewSource, RuleEditor } from '../../types';
 import { BlockFields } from './BlockFields';
+import type { PreviewSource, RuleEditor } from '../../types';
 
 interface Props {
   block: RenameBlock;

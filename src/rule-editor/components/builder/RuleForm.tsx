@@ -13,11 +13,11 @@ import { createDefaultBlock, removeBlock } from '@/naming/domain/rules';
 import type { BlockType } from '@/naming/types';
 import { useNamingDefaults } from '@/preferences';
 
-import type { BuilderSheet, PreviewSource, RuleEditor } from '../../types';
 import { BlockPalette } from './BlockPalette';
 import { BlockRow } from './BlockRow';
 import { LivePreview } from './LivePreview';
 import { SimpleRuleForm } from './SimpleRuleForm';
+import type { BuilderSheet, PreviewSource, RuleEditor } from '../../types';
 
 const MODE_OPTIONS = [
   { value: 'simple', label: 'Simple' },

@@ -1,7 +1,7 @@
 import { Chip, Notice, RowGroup, SwitchRow } from '@/components';
 
-import type { BlockEditorProps } from '../../types';
 import { CounterFields } from './CounterFields';
+import type { BlockEditorProps } from '../../types';
 
 export function CounterEditor({
   block,

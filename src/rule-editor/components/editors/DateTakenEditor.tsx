@@ -2,9 +2,9 @@ import { ChipGroup, FieldRow, NumberField } from '@/components';
 import { SHIFT_RANGE } from '@/naming/domain/blocks/dateTaken';
 import { DATE_TIME_FORMATS } from '@/naming/domain/dateFormats';
 
-import type { BlockEditorProps } from '../../types';
 import { DateFormatChips } from './DateFormatChips';
 import { FallbackEditor } from './FallbackEditor';
+import type { BlockEditorProps } from '../../types';
 
 const DIRECTION_OPTIONS = [
   { value: 'none', label: 'No shift' },

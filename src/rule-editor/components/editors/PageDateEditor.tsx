@@ -1,8 +1,8 @@
 import { DATE_FORMATS } from '@/naming/domain/dateFormats';
 
-import type { BlockEditorProps } from '../../types';
 import { DateFormatChips } from './DateFormatChips';
 import { FallbackEditor } from './FallbackEditor';
+import type { BlockEditorProps } from '../../types';
 
 export function PageDateEditor({
   block,

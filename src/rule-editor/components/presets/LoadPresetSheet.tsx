@@ -9,9 +9,9 @@ import {
 import type { RenameRule } from '@/naming/types';
 import { useNamingDefaults } from '@/preferences';
 
+import { PresetRow } from './PresetRow';
 import { createStarterRules } from '../../domain/starterRules';
 import { usePresets } from '../../hooks/usePresets';
-import { PresetRow } from './PresetRow';
 
 interface Props {
   onLoad(rule: RenameRule): void;

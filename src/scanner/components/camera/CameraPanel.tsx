@@ -4,8 +4,8 @@ import { Button, EmptyState, useExclusiveAction } from '@/components';
 import { getErrorMessage } from '@/lib/errors';
 import { useServices } from '@/services';
 
-import { useCameraAccess } from '../../hooks/useCameraAccess';
 import { CameraViewfinder } from './CameraViewfinder';
+import { useCameraAccess } from '../../hooks/useCameraAccess';
 
 type Props = Omit<ComponentProps<typeof CameraViewfinder>, 'onError'>;
 

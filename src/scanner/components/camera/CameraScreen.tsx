@@ -7,9 +7,9 @@ import {
 import { formatCount } from '@/lib/format';
 import { ImageSourceButtons, RejectionNotice } from '@/picking';
 
+import { CameraPanel } from './CameraPanel';
 import { useScanDraft } from '../../hooks/scanContexts';
 import { usePageAdder } from '../../hooks/usePageAdder';
-import { CameraPanel } from './CameraPanel';
 
 interface Props {
   /** The camera runs only while its screen is in front. */

@@ -11,11 +11,11 @@ import {
 } from '@/imaging';
 import { getRotatedSize } from '@/imaging/domain/rotation';
 
-import { invertRotation, rotateCorners } from '../../domain/cropGeometry';
-import type { DraftPage } from '../../types';
 import { CornerHandle } from './CornerHandle';
 import { CropEdge } from './CropEdge';
 import { Magnifier } from './Magnifier';
+import { invertRotation, rotateCorners } from '../../domain/cropGeometry';
+import type { DraftPage } from '../../types';
 
 const CORNER_INDEXES = [0, 1, 2, 3];
 

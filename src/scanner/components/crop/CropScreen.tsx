@@ -12,11 +12,11 @@ import {
 } from '@/components';
 import { rotateClockwise } from '@/imaging/domain/rotation';
 
+import { CropEditor } from './CropEditor';
+import { FilterCards } from './FilterCards';
 import { FULL_CORNERS } from '../../domain/cropGeometry';
 import type { PageEdits } from '../../domain/draftPages';
 import { useScanDraft } from '../../hooks/scanContexts';
-import { CropEditor } from './CropEditor';
-import { FilterCards } from './FilterCards';
 
 interface Props {
   pageId: string;

@@ -5,10 +5,10 @@ import { NamePreviewScreen } from '@/rule-editor';
 import { useJobRunner, type JobDestination } from '@/saving';
 import { useServices } from '@/services';
 
+import { ExportOptionSections } from './ExportOptionSections';
 import { planScanFiles } from '../../domain/planScanFiles';
 import type { ScanDocument } from '../../domain/scanExport';
 import { useScanDraft, useScanExport } from '../../hooks/scanContexts';
-import { ExportOptionSections } from './ExportOptionSections';
 
 interface Props {
   onBack(): void;

@@ -14,10 +14,10 @@ import {
 import type { ScanPage } from '@/imaging';
 import { formatCount } from '@/lib/format';
 
-import { useScanDraft, useScanExport } from '../../hooks/scanContexts';
-import type { ExportOptions } from '../../types';
 import { DraftPageRow } from './DraftPageRow';
 import { PageListSheet, type PageListRequest } from './PageListSheet';
+import { useScanDraft, useScanExport } from '../../hooks/scanContexts';
+import type { ExportOptions } from '../../types';
 
 interface Props {
   onBack(): void;

@@ -1,0 +1,75 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import type { ImageCodec, ImageEncoding, ImageFile } from '@/services/types';
+import { passCheckpoint } from '@/tasks/domain/checkpoint';
+
+import type { ImageServices } from '../types';
+import type { ImageStructure } from './image-structure/types';
+import { getLongerSide, scaleSizeToArea } from './sizes';
+import {
+  decodeImageFile,
+  renderImage,
+  writeTemporaryImage,
+} from './skia/skiaImages';
+
+// A bitmap takes 4 bytes a pixel, and flattening transparency needs two of them.
+const MAX_OPAQUE_PIXELS = 52_000_000;
+const MAX_TRANSPARENT_PIXELS = MAX_OPAQUE_PIXELS / 2;
+
+function transcodeImage(
+  imageCodec: ImageCodec,
+  uri: string,
+  structure: ImageStructure,
+  encoding: ImageEncoding,
+): Promise<ImageFile> {
+  const maxPixels = structure.hasAlpha
+    ? MAX_TRANSPARENT_PIXELS
+    : MAX_OPAQUE_PIXELS;
+  if (structure.width * structure.height <= maxPixels) {
+    return imageCodec.reencodeImage(uri, encoding);
+  }
+  const maxSide = getLongerSide(scaleSizeToArea(structure, maxPixels));
+  return imageCodec.downscaleImage(uri, maxSide, encoding);
+}
+
+async function renderOnWhite(
+  services: ImageServices,
+  file: ImageFile,
+): Promise<SkImage> {
+  const image = await decodeImageFile(services, file.uri);
+  try {
+    return renderImage(services.skia, file, (canvas) => {
+      canvas.clear(services.skia.Color('white'));
+      canvas.drawImage(image, 0, 0);
+    });
+  } finally {
+    image.dispose();
+  }
+}
+
+/** Resolves to an upright temporary JPEG, with transparent areas in white. */
+export async function convertToJpeg(
+  services: ImageServices,
+  uri: string,
+  structure: ImageStructure,
+  quality: number,
+): Promise<ImageFile> {
+  const file = await transcodeImage(services.imageCodec, uri, structure, {
+    format: structure.hasAlpha ? 'png' : 'jpeg',
+    quality,
+  });
+  if (!structure.hasAlpha) return file;
+
+  const image = await renderOnWhite(services, file).finally(() =>
+    services.appFiles.deleteTemporaryFile(file.uri),
+  );
+  try {
+    await passCheckpoint();
+    return await writeTemporaryImage(services, image, {
+      format: 'jpeg',
+      quality,
+    });
+  } finally {
+    image.dispose();
+  }
+}
