@@ -29,6 +29,8 @@ test.each([
   '14. März 2026',
   '14. Mrz. 2026',
   '14 mars 2026',
+  '14 Mac 2026',
+  'Sat Mar 14 08:41:00 2026',
   '14 de marzo del 2026',
   'Date: 20260314',
   'Date: 14032026',
@@ -99,6 +101,8 @@ test.each([
   ['a date range', '13/02/2026 - 13/03/2026\n14/03/2026'],
   ['a product code', 'AB12-10-25 Hinge\n14/03/26 08:41'],
   ['a due date column', 'Due date      Issue date\n28/03/2026    14/03/2026'],
+  ['an entry time', 'Entry 13/03/2026 22:10\nExit 14/03/2026 07:31'],
+  ['an event date', 'Event date: 21/03/2026\nDate: 14/03/2026'],
   ['a date of birth', 'Date of birth: 21/06/2001\nDate: 14/03/2026'],
 ])('prefers the issue date to %s', (_, text) => {
   expect(extractDate(text)).toMatchObject({

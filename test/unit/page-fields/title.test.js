@@ -24,6 +24,7 @@ test.each([
   ['5TH AVENUE DELI', '5th Avenue Deli'],
   ['WASH-AND-GO', 'Wash-And-Go'],
   ['eBloom Florist', 'eBloom Florist'],
+  ['Studio No. 5', 'Studio No. 5'],
   ['Route 66 Diner', 'Route 66 Diner'],
   ['TOTAL FITNESS CLUB', 'Total Fitness Club'],
   ['C O R N E R', 'Corner'],
@@ -49,6 +50,10 @@ test.each([
   'Corner Bakery Page 1 of 2',
   'Receipt from Corner Bakery',
   'Corner Bakery March 14, 2026',
+  'TAX INVOICE CORNER BAKERY',
+  'CORNER BAKERY NO. 9, ALDER STREET',
+  '(CORNER BAKERY 123456-X)',
+  'Owned & operated by Corner Bakery',
   'C0RNER BAKERY',
   'ey, CORNER BAKERY i',
 ])('reduces "%s" to the name', (line) => {
@@ -64,6 +69,8 @@ test.each([
   'Thank you for your visit',
   'Welcome to our store',
   'Order 57',
+  'Guests 4',
+  'A member of Quarry Hill Group Ltd',
   'Page 1 of 2',
   '14 March 2026',
   'March 14, 2026',
@@ -78,12 +85,46 @@ test.each([
 
 test.each([
   [['Gasthaus', '^Zum Anker'], 'Gasthaus Zum Anker'],
+  [['Coffee Shop', 'Larkspur'], 'Coffee Shop Larkspur'],
   [['THISTLE &', 'THYME'], 'Thistle & Thyme'],
   [['HARROWGATE JOINERY', 'LTD'], 'Harrowgate Joinery Ltd'],
   [['BLUESTEM', '(NORTH) LTD'], 'Bluestem (North) Ltd'],
   [['QUARRY HILL', 'HARDWARE STORE'], 'Quarry Hill Hardware Store'],
   [['^THE COPPER', '^SKILLET'], 'The Copper Skillet'],
 ])('joins the wrapped name %j', (lines, expected) => {
+  expect(extractTitle(lines).value).toBe(expected);
+});
+
+test.each([
+  ['a logo fragment', ['^LARK', 'Old Larkspur'], 'Old Larkspur'],
+  [
+    'a logo fragment above a trade',
+    ['^SPUR', 'Old Larkspur Restaurant'],
+    'Old Larkspur Restaurant',
+  ],
+  ['a note out of line', ['    Team Lunch Claim', 'Larkspur'], 'Larkspur'],
+  [
+    'a brand above a firm',
+    ['^SUNNY SIDE', 'MARLOW VALE TRADING'],
+    'Marlow Vale Trading',
+  ],
+  [
+    'a brand above its owner',
+    ['THISTLE & CO', 'BY MARLOW VALE LTD'],
+    'Marlow Vale Ltd',
+  ],
+  [
+    'a brand above a numbered company',
+    ['^SUNNY SIDE', 'LARKSPUR CAFE (123456-X)'],
+    'Larkspur Cafe',
+  ],
+  [
+    'a branch after the legal form',
+    ['LARKSPUR LTD - QUARRY HILL'],
+    'Larkspur Ltd',
+  ],
+  ['a greeting in large type', ['^LARKSPUR', '^HAPPY NEW YEAR'], 'Larkspur'],
+])('finds the name despite %s', (_, lines, expected) => {
   expect(extractTitle(lines).value).toBe(expected);
 });
 
@@ -121,6 +162,8 @@ test.each([
   ['a document type', ['^INVOICE']],
   ['logo noise', ['^Wl {e']],
   ['a trade without a name', ['RESTAURANT']],
+  ['size as the only evidence', ['^Team Lunch', 'Larkspur']],
+  ['an aligned note above a trade', ['^Team Lunch', 'Corner Bakery']],
   ['two names side by side', ['Bluestem Design     Quarry Hill']],
 ])('%s gives a doubtful title', (_, lines) => {
   expect(extractTitle(lines)).toMatchObject({

@@ -16,6 +16,8 @@ test.each([
   'Total TTC 1 234,50 €',
   'Net à payer 1\u202f234,50',
   'Importe total: 1.234,50€',
+  'GRANDTOTAL 1234.50',
+  'TOTALAMOUNT 1234.50',
   'Total CHF 1’234.50',
   'Total incl. 19% VAT 1234.50',
   'Gesamtbetrag inkl. 19,00 % MwSt. 1.234,50',
@@ -98,6 +100,31 @@ test.each([
   ['other columns', ['Net      VAT      Total', '20.00    3.80     23.80']],
   ['an adjacent column', ['Thank you for your payment          Total   23.80']],
   ['its own label on the line above', ['Amount due', '$23.80']],
+  ['a tax in its label', ['Soup 20.00', 'Total + VAT 23.80']],
+  ['a prepaid balance', ['Total 23.80', 'Card 23.80', 'New balance 76.20']],
+  ['a wrapped label', ['Subtotal 20.00', 'Total inclusive', 'of VAT 23.80']],
+  [
+    'a tax summary above it',
+    ['VAT summary', 'A  20.00  3.80', 'Total 23.80', 'Cash 50.00'],
+  ],
+  [
+    'an item named "Total"',
+    ['Total Care Soap 2 11.00 22.00', 'Bag 1.80', 'Amount 23.80'],
+  ],
+  ['an unknown word for change', ['Fee 23.80', 'Cash 50.00', 'Returned 26.20']],
+  [
+    'totals per category',
+    ['Food total 18.00', 'Beverage total 2.00', 'Bill amount 23.80'],
+  ],
+  ['extras after a fare', ['Fare 20.00', 'Extras 3.80', 'Card 23.80']],
+  [
+    'a date column',
+    ['Statement date    Amount due', 'March 14, 2026    23.80'],
+  ],
+  [
+    'a missing label after tax',
+    ['Soup 20.00', 'Total 20.00', 'VAT 3.80', 'EUR 23.80'],
+  ],
   ['a missing label', ['Bread 3.80', 'Cheese 20.00', 'xx 23.80']],
 ])('finds the total despite %s', (_, lines) => {
   expect(extractTotal(lines).value).toBe('23.80');
@@ -120,6 +147,7 @@ test.each([
 test.each([
   ['only a subtotal', ['Subtotal 23.80']],
   ['only cash and change', ['Cash 50.00', 'Change 26.20']],
+  ['only a price', ['2 tickets £23.80']],
   ['a refund', ['Total -23.80']],
   ['a sentence', ['The total for the repair is $23.80.']],
 ])('%s gives a doubtful total', (_, lines) => {
@@ -135,12 +163,26 @@ test.each([
   'A total of 14',
   'Total 12.50%',
   'Version 2.10',
+  '1,719 EUR/l',
   'Total due 14.03.2026',
 ])('finds no total in "%s"', (line) => {
   expect(extractTotal([line])).toEqual({
     value: null,
     isConfident: false,
     candidates: [],
+  });
+});
+
+test('centered lines do not make a level page look rotated', () => {
+  const lines = [
+    '                Sale',
+    'Total                           23.80',
+    '       Keep this for a refund',
+  ];
+
+  expect(extractTotal(lines)).toMatchObject({
+    value: '23.80',
+    isConfident: true,
   });
 });
 

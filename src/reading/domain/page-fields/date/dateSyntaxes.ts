@@ -27,6 +27,7 @@ const PATTERN_FRAGMENTS: Record<string, RegExp> = {
   separator: / ?([./-]) ?/,
   looseSeparator: /[ .,/_-]{0,2}/,
   gap: /[ .,/'-]{0,3}/,
+  time: / \d\d:\d\d(?::\d\d)? (?:[a-z]{2,4} )?/,
   preposition: /(?:of |del? )?/,
   noFollowingYear: /(?!,? \d{4})/,
 };
@@ -78,6 +79,11 @@ export const DATE_SYNTAXES = [
   // March 14th, 2026
   defineSyntax(
     'wordBoundary monthName gap ordinalDay gap punctuatedYear end',
+    ([month, day, year]) => parseFixedOrder('named', year, month, day),
+  ),
+  // Sat Mar 14 08:41:00 2026
+  defineSyntax(
+    'wordBoundary monthName gap number time fullYear end',
     ([month, day, year]) => parseFixedOrder('named', year, month, day),
   ),
   // 14. März 2026, 14 de marzo de 2026, 14MAR26

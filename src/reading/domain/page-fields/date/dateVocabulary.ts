@@ -1,19 +1,19 @@
 import { createPhraseMatcher } from '../text/createPhraseMatcher';
 
-// English, German, French and Spanish, without diacritics.
+// English, German, French, Spanish and Malay, without diacritics.
 const MONTH_NAMES = [
-  'January jan januar janner janvier janv enero ene',
-  'February feb februar febr fevrier fevr fev febrero',
-  'March mar marz mars marzo',
+  'January jan januar janner janvier janv enero ene januari',
+  'February feb februar febr fevrier fevr fev febrero februari',
+  'March mar marz mars marzo mac',
   'April apr avril avr abril abr',
-  'May mai mayo',
+  'May mai mayo mei',
   'June jun juni juin junio',
-  'July jul juli juillet juil juill julio',
-  'August aug aout aou agosto ago',
+  'July jul juli juillet juil juill julio julai',
+  'August aug aout aou agosto ago ogos',
   'September sep sept septembre septiembre setiembre',
   'October oct oktober okt octobre octubre',
   'November nov novembre noviembre',
-  'December dec dezember dez decembre diciembre dic',
+  'December dec dezember dez decembre diciembre dic disember dis',
 ];
 
 /** OCR confuses i with l, and misreads the accented letter of août and März. */
@@ -45,13 +45,13 @@ export const matchDateLabels = createPhraseMatcher({
   issue: `invoice date, inv date, date of invoice, issue date, date of issue,
     issued, receipt date, bill date, billing date, statement date, tax point,
     sale date, sales date, transaction date, purchase date, document date,
-    date paid, rechnungsdatum, belegdatum, ausstellungsdatum, ausgestellt,
-    kaufdatum, date de facture, date de la facture, date facture,
+    trans date, date paid, rechnungsdatum, belegdatum, ausstellungsdatum,
+    ausgestellt, kaufdatum, date de facture, date de la facture, date facture,
     date de facturation, date d'émission, émise le, émis le, fait à, fait le,
     fecha de factura, fecha de la factura, fecha factura, emisión, expedición`,
-  generic: 'date, datum, fecha',
+  generic: 'date, datum, fecha, tarikh',
   document: `invoice, receipt, bill, rechnung, rechnungsnummer, beleg, quittung,
-    facture, ticket, factura, recibo`,
+    facture, ticket, factura, recibo, paid, pay time, exit, out`,
   // Usually within days of the issue date, so the best substitute for it.
   secondary: `order date, ordered, order placed, service date, date of service,
     bestelldatum, bestellung, auftragsdatum, leistungsdatum, date de commande,
@@ -61,11 +61,11 @@ export const matchDateLabels = createPhraseMatcher({
     delivered, ship, shipped, shipping, period, birth, born, dob, next,
     previous, last, start, end, ends, effective, arrival, departure, check in,
     check out, renewal, return, returns, warranty, promotion, your letter,
-    fällig, fälligkeit, fälligkeitsdatum, zahlbar, zahlungsziel, bis, seit, ab,
-    lieferdatum, lieferung, leistungszeitraum, zeitraum, abrechnungszeitraum,
-    gültig, geburtsdatum, geboren, anreise, abreise, schreiben vom,
-    nachricht vom, échéance, limite, avant, jusqu'au, depuis, livraison,
-    période, valable, validité, naissance, arrivée, départ, courrier du,
-    lettre du, vencimiento, vence, antes, hasta, desde, entrega, periodo,
-    válido, caducidad, nacimiento, llegada, salida`,
+    event, show, travel, appointment, fällig, fälligkeit, fälligkeitsdatum,
+    zahlbar, zahlungsziel, bis, seit, ab, lieferdatum, lieferung,
+    leistungszeitraum, zeitraum, abrechnungszeitraum, gültig, geburtsdatum,
+    geboren, anreise, abreise, schreiben vom, nachricht vom, échéance, limite,
+    avant, jusqu'au, depuis, livraison, période, valable, validité, naissance,
+    arrivée, départ, courrier du, lettre du, vencimiento, vence, antes, hasta,
+    desde, entrega, periodo, válido, caducidad, nacimiento, llegada, salida`,
 });

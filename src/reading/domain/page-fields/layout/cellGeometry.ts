@@ -3,6 +3,9 @@ import type { Cell, Row } from '../types';
 /** The largest distance between lines of one paragraph, in text heights. */
 const MAX_LINE_PITCH = 2.6;
 
+/** The largest offset between aligned lines, in text heights. */
+const MAX_ALIGNMENT_OFFSET = 1.5;
+
 /** Negative when the cells are horizontally apart. */
 function getHorizontalOverlap(first: Cell, second: Cell): number {
   return (
@@ -16,6 +19,17 @@ export function areStacked(upper: Cell, lower: Cell): boolean {
     getHorizontalOverlap(upper, lower) > 0 &&
     lower.centerY - upper.centerY <
       MAX_LINE_PITCH * Math.max(upper.height, lower.height)
+  );
+}
+
+/** Whether the cells share a left edge, a center or a right edge. */
+export function areAligned(first: Cell, second: Cell): boolean {
+  const leftOffset = first.left - second.left;
+  const rightOffset = first.right - second.right;
+  const maxOffset =
+    MAX_ALIGNMENT_OFFSET * Math.min(first.height, second.height);
+  return [leftOffset, rightOffset, (leftOffset + rightOffset) / 2].some(
+    (offset) => Math.abs(offset) < maxOffset,
   );
 }
 

@@ -65,12 +65,18 @@ export function estimateSlope(boxes: BoundingBox[]): number {
     }
   });
 
+  // A box encloses its rotated line, so the flattest box limits the slope.
+  const slopeLimit = Math.min(
+    ...samples.map(([, , width, height]) => height / Math.max(1, width)),
+  );
   let best = { slope: 0, score: 0 };
   votes.forEach((vote, index) => {
     const slope = (index - ZERO_BIN_INDEX) * SLOPE_STEP;
     const score =
       vote * (1 - (STEEPNESS_PENALTY * Math.abs(slope)) / MAX_SLOPE);
-    if (score > best.score) best = { slope, score };
+    if (score > best.score && Math.abs(slope) < slopeLimit) {
+      best = { slope, score };
+    }
   });
   return best.slope;
 }

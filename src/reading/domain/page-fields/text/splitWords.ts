@@ -44,6 +44,8 @@ export function splitWords(text: string): string[] {
   const words = foldText(text)
     // An English OCR model reads ü as ii.
     .replace(/ii/g, 'u')
+    // OCR drops the space in "grand total" and "total amount".
+    .replace(/total(?=[a-z]{3})|total(?<=(?:grand|net)total)/g, ' total ')
     // Joins initials, so that "s.a." is one word.
     .replace(/\b([a-z])\.(?=[a-z]\b)/g, '$1')
     .match(/tota[1!|]|[a-z]+(?:\d[a-z]+)?/g);

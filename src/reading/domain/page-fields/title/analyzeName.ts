@@ -1,10 +1,10 @@
-import type { PhraseMatch } from '../text/createPhraseMatcher';
-import { splitWords } from '../text/splitWords';
 import {
   matchTitlePhrases,
   MINOR_WORDS,
   type TitleCategory,
 } from './titleVocabulary';
+import type { PhraseMatch } from '../text/createPhraseMatcher';
+import { splitWords } from '../text/splitWords';
 
 export interface NameAnalysis {
   name: string;

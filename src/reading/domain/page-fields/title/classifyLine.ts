@@ -1,7 +1,6 @@
-import { hasCategory } from '../text/createPhraseMatcher';
-
 import { hasLegalForm, listOtherWords, type NameAnalysis } from './analyzeName';
 import type { TitleCategory } from './titleVocabulary';
+import { hasCategory } from '../text/createPhraseMatcher';
 
 export type LineKind =
   /** Could be a business name or a heading. */
@@ -39,7 +38,7 @@ function isStreetAddress(
   return (
     hasCategory(phrases, 'street') &&
     (/\d/.test(name) || text.endsWith(',')) &&
-    phrases[phrases.length - 1].category !== 'trade'
+    !['firm', 'trade'].includes(phrases[phrases.length - 1].category)
   );
 }
 

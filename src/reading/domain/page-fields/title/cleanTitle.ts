@@ -1,6 +1,6 @@
+import { truncateAtNameEnd } from './truncateAtNameEnd';
 import { findDates } from '../date/findDates';
 import { foldText } from '../text/normalizeText';
-import { truncateAtNameEnd } from './truncateAtNameEnd';
 
 const MAX_TITLE_LENGTH = 60;
 
@@ -25,13 +25,15 @@ const INTRODUCTION_PATTERN = new RegExp(
 
 /** Precede a subject or an owner, which rank below the sender's own name. */
 const SECONDARY_LABEL_PATTERN =
-  /^(?:(?:subject|re|betreff|objet|asunto) ?:|(?:owned|operated|managed) by ?:?|inh\.) ?/i;
+  /^(?:(?:subject|re|betreff|objet|asunto) ?:|(?:(?:own|owned|operated|managed|and|&) )+by\b ?:?|by(?= .* (?:bhd|ltd|llc))|dimiliki oleh|inh\.) ?/i;
 
 const LEADING_NOISE_PATTERN = /^(?:#\d+|\d{5,}|[^\p{L}\d(])+/u;
 
 /** Lowercase scraps of a logo or paper edge beside a name in capitals. */
 const STRAY_FRAGMENT_PATTERN =
   /^(?:[a-z]{1,2}\W{1,3}){1,3}(?=[A-Z]{3})|(?<=[A-Z]{3}) \W{0,2}[a-z]{1,2}\W{0,2}$/g;
+/** A heading that OCR joined to the name on its right. */
+const LEADING_HEADING_PATTERN = /^(?:tax invoice|official receipt) (?=\D{10})/i;
 const DATE_FIELD_PATTERN = / (?:date|datum|fecha) ?:.*/i;
 const CAPITALIZED_WORDS_PATTERN = /^(?:[\p{Lu}&(-][^\s,:]* ){2,}$/u;
 const NAME_CHARACTER_PATTERN = /[\p{L}\d)]/u;
@@ -72,6 +74,7 @@ export function cleanTitle(text: string): string {
     .replace(LEADING_NOISE_PATTERN, '')
     .replace(STRAY_FRAGMENT_PATTERN, '')
     .replace(INTRODUCTION_PATTERN, '')
+    .replace(LEADING_HEADING_PATTERN, '')
     .replace(SECONDARY_LABEL_PATTERN, '');
   const printableName = truncateAtNameEnd(line)
     .replace(/[\\*?"<>|_~=“”«» ]+/g, ' ')

@@ -1,12 +1,16 @@
-import { findDates } from '../date/findDates';
 import { hasWebAddress } from './classifyLine';
 import { hasIntroduction } from './cleanTitle';
+import { findStrayLines } from './findStrayLines';
 import { isPlausibleName, type TitleLine } from './parseTitleLine';
+import { findDates } from '../date/findDates';
 
 export interface TitleContext {
   /** True for a letter or an invoice, and false for a till receipt. */
   isWidePage: boolean;
-  /** The `centerY` of the topmost line that could be a name. */
+  /** The lines of the letterhead that could be a name, without `strayLines`. */
+  names: TitleLine[];
+  strayLines: TitleLine[];
+  /** The `centerY` of the topmost of `names`. */
   firstNameY: number;
   /** The `centerY` of the first address, number or price below that line. */
   letterheadEndY: number;
@@ -35,22 +39,31 @@ export function createTitleContext(
 ): TitleContext {
   const cells = lines.map((line) => line.cell);
 
-  const firstNameY = findTopY(lines.filter(isPlausibleName));
+  const plausibleNames = lines.filter(isPlausibleName);
+  const topY = findTopY(plausibleNames);
   // A bare number, such as a stamp, can come before the name.
   const details = lines.filter(
     ({ kind, cell }) =>
       kind === 'detail' &&
       cell.words.some((word) => word.length > 2) &&
-      cell.centerY > firstNameY + cell.height / 2,
+      cell.centerY > topY + cell.height / 2,
   );
+  const letterheadEndY = Math.min(findTopY(details), bodyY);
+  const letterheadNames = plausibleNames.filter(
+    ({ cell }) => cell.centerY <= Math.max(topY, letterheadEndY),
+  );
+  const strayLines = findStrayLines(letterheadNames, details);
+  const names = letterheadNames.filter((line) => !strayLines.includes(line));
 
   const pageWidth =
     Math.max(...cells.map((cell) => cell.right)) -
     Math.min(...cells.map((cell) => cell.left));
   return {
     isWidePage: pageWidth > MAX_RECEIPT_WIDTH * medianHeight,
-    firstNameY,
-    letterheadEndY: Math.min(findTopY(details), bodyY),
+    names,
+    strayLines,
+    firstNameY: findTopY(names),
+    letterheadEndY,
     datelineY: findTopY(
       lines.filter(
         ({ cell }) => isLetter && findDates(cell.numericText).length > 0,

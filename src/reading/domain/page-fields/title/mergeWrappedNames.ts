@@ -1,3 +1,4 @@
+import { areAligned } from '../layout/cellGeometry';
 import type { Cell } from '../types';
 import {
   isPlausibleName,
@@ -12,16 +13,24 @@ const LEADING_CONNECTOR_PATTERN = /^(?:&|and |und )/i;
 
 const MIN_SAME_FONT_RATIO = 0.8;
 
-function getWidth(cell: Cell): number {
-  return cell.right - cell.left;
-}
+/** A longer line in large type is a whole name. */
+const MAX_LOGO_LINE_WORD_COUNT = 2;
 
 /** Character width is steadier than box height, which depends on descenders. */
 function haveSameFontSize(first: Cell, second: Cell): boolean {
   const widths = [first, second].map(
-    (cell) => getWidth(cell) / cell.text.length,
+    (cell) => (cell.right - cell.left) / cell.text.length,
   );
   return Math.min(...widths) / Math.max(...widths) >= MIN_SAME_FONT_RATIO;
+}
+
+function continuesLogo(upper: TitleLine, lower: TitleLine): boolean {
+  return (
+    upper.isProminent &&
+    lower.isProminent &&
+    lower.cell.words.length <= MAX_LOGO_LINE_WORD_COUNT &&
+    areAligned(upper.cell, lower.cell)
+  );
 }
 
 function continuesName(upper: TitleLine, lower: TitleLine): boolean {
@@ -34,6 +43,7 @@ function continuesName(upper: TitleLine, lower: TitleLine): boolean {
   ) {
     return true;
   }
+  if (lower.cell.words[0] === 'the') return false;
   // "Trading Ltd" and "(North) Ltd" are not names by themselves.
   const isGeneric =
     lower.distinctiveWords.length === 0 && !/\d/.test(lower.name);
@@ -44,7 +54,7 @@ function continuesName(upper: TitleLine, lower: TitleLine): boolean {
   if (isGeneric) return lower.hasTradeWord && !lower.cell.text.startsWith('(');
 
   if (upper.distinctiveWords.includes(lower.distinctiveWords[0])) return false;
-  if (!lower.hasLegalForm) return upper.isProminent && lower.isProminent;
+  if (!lower.hasLegalForm) return continuesLogo(upper, lower);
 
   // A wrapped name fills its first line. A brand above its company does not.
   return (
@@ -56,13 +66,13 @@ function continuesName(upper: TitleLine, lower: TitleLine): boolean {
 
 /** A line such as "Restaurant" above the restaurant's own name. */
 function isTradePrefix(upper: TitleLine, lower: TitleLine): boolean {
-  const isBareTrade = upper.hasTradeWord && upper.cell.words.length === 1;
+  const isBareTrade = upper.hasTradeWord && upper.distinctiveWords.length === 0;
   return (
     isBareTrade &&
     isPlausibleName(upper) &&
     isPlausibleName(lower) &&
-    !lower.hasTradeWord &&
-    !lower.hasLegalForm
+    !upper.hasLegalForm &&
+    !lower.hasTradeWord
   );
 }
 

@@ -13,6 +13,8 @@ export interface TitleLine {
   /** Excludes trades, legal forms, minor words and words in parentheses. */
   distinctiveWords: string[];
   hasLegalForm: boolean;
+  hasFirmWord: boolean;
+  /** True for a firm word too. */
   hasTradeWord: boolean;
   /** True when the type is clearly larger than the rest of the page. */
   isProminent: boolean;
@@ -33,6 +35,7 @@ export function parseTitleLine(cell: Cell, isProminent: boolean): TitleLine {
   const analysis = analyzeName(name);
   const unqualifiedName = name.replace(/\([^()]*\)?/g, ' ');
   const isCompany = hasLegalForm(analysis);
+  const hasFirmWord = hasCategory(analysis.phrases, 'firm');
   return {
     cell,
     kind: classifyLine(cell.text, analysis),
@@ -41,10 +44,12 @@ export function parseTitleLine(cell: Cell, isProminent: boolean): TitleLine {
     distinctiveWords: listOtherWords(analyzeName(unqualifiedName), [
       'legalForm',
       'shortLegalForm',
+      'firm',
       'trade',
     ]),
     hasLegalForm: isCompany,
-    hasTradeWord: hasCategory(analysis.phrases, 'trade'),
+    hasFirmWord,
+    hasTradeWord: hasFirmWord || hasCategory(analysis.phrases, 'trade'),
     isProminent,
     isSentence: isSentence(analysis) && !isCompany,
     resemblesNoise: resemblesNoise(name),

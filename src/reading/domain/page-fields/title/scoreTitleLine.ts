@@ -7,18 +7,18 @@ import { isReturnAddress } from './markRecipient';
 import type { TitleLine } from './parseTitleLine';
 
 const TITLE_SCORES = {
-  hasLegalForm: 9,
-  hasTradeWord: 2,
+  hasLegalForm: 8.5,
+  hasFirmWord: 4,
+  hasTradeWord: 2.5,
   isIntroduced: 3,
   isSubject: 2,
   isFirstName: 3,
   precedesDetails: 1,
-  startsLaterDetailBlock: 1.5,
   precedesCompanyNumber: 3,
   isProminent: 2,
   matchesSignature: 2,
-  followsAddress: -2,
   isBelowLetterhead: -10,
+  isStray: -3,
   isRecipient: -8,
   isDocumentType: -4,
   isParenthetical: -3,
@@ -33,7 +33,17 @@ const MIN_SIGNATURE_LENGTH = 4;
 
 /** A company number, which follows the registered name. */
 const COMPANY_NUMBER_PATTERN =
-  /^\W?(?:(?:co|company|reg)\W{0,2}(?:no|reg)|[a-z]{0,2}\d{5,10}[ -]?[a-z]\b)/i;
+  /^\W{0,3}(?:(?:co|company|reg)\W{0,2}(?:no|reg)|[a-z]{0,2}\d{5,10}[ -]?[a-z]\b)/i;
+
+function precedesCompanyNumber(
+  { cell, name }: TitleLine,
+  nextLine: TitleLine | undefined,
+): boolean {
+  const [, restOfLine] = cell.text.split(name);
+  return [restOfLine, nextLine?.cell.text].some((text = '') =>
+    COMPANY_NUMBER_PATTERN.test(text),
+  );
+}
 
 function matchesSignature(line: TitleLine, context: TitleContext): boolean {
   const key = line.distinctiveWords.slice(0, 2).join('');
@@ -80,12 +90,18 @@ export function scoreTitleLine(
   const isRecipient =
     line.kind === 'recipient' ||
     isUnlabeledRecipient(paragraph, index, context);
-  const isSubject = hasSecondaryLabel(cell.text) && !line.hasLegalForm;
+  const isSubject =
+    hasSecondaryLabel(cell.text) && !line.hasLegalForm && !line.hasFirmWord;
   const precedesDetails = paragraph
     .slice(index + 1, index + 3)
     .some(({ kind }) => kind === 'detail');
   const features = {
     hasLegalForm: line.hasLegalForm && !isRecipient,
+    hasFirmWord:
+      line.hasFirmWord &&
+      line.distinctiveWords.length > 0 &&
+      !line.hasLegalForm &&
+      !isRecipient,
     hasTradeWord: line.hasTradeWord || line.hasLegalForm,
     isIntroduced:
       hasIntroduction(cell.text) ||
@@ -93,19 +109,14 @@ export function scoreTitleLine(
     isSubject,
     isFirstName: isFirstName(line, context),
     precedesDetails,
-    startsLaterDetailBlock:
-      precedesDetails && index === 0 && !isFirstName(line, context),
-    precedesCompanyNumber: COMPANY_NUMBER_PATTERN.test(
-      paragraph[index + 1]?.cell.text ?? '',
-    ),
+    precedesCompanyNumber: precedesCompanyNumber(line, paragraph[index + 1]),
     isProminent: line.isProminent,
     matchesSignature: matchesSignature(line, context),
-    followsAddress:
-      previousLine?.kind === 'detail' && previousLine.cell.words.length > 1,
     isBelowLetterhead:
       cell.centerY > context.letterheadEndY &&
       !hasIntroduction(cell.text) &&
       !isSubject,
+    isStray: context.strayLines.includes(line),
     isRecipient,
     isDocumentType: line.kind === 'documentType',
     isParenthetical: /^\(.*\)$/.test(cell.text),
@@ -113,11 +124,19 @@ export function scoreTitleLine(
     resemblesNoise: line.resemblesNoise,
   };
   const score = sumScores(TITLE_SCORES, features);
+  // Position and size alone do not tell a name from a note or a slogan.
+  const isIdentified =
+    features.hasTradeWord ||
+    features.isIntroduced ||
+    features.precedesCompanyNumber ||
+    features.matchesSignature ||
+    context.names.length === 1;
   return {
     value: convertToTitleCase(name),
     score,
     isWellSupported:
       score >= MIN_SUPPORTED_SCORE &&
+      isIdentified &&
       line.distinctiveWords.length > 0 &&
       name.length >= MIN_SUPPORTED_LENGTH &&
       !features.resemblesNoise &&

@@ -7,7 +7,7 @@ import {
   isExplicitTotal,
 } from './classifyAmountLabel';
 import { type AmountMatch, findAmounts } from './findAmounts';
-import { findDetachedRole } from './findDetachedRole';
+import { findDetachedRole, findWrappedRole } from './findDetachedRole';
 
 export interface AmountEntry extends AmountMatch {
   /** Undefined for an item's price or any other amount without a label. */
@@ -18,7 +18,8 @@ export interface AmountEntry extends AmountMatch {
   isInSentence: boolean;
 }
 
-/** Currency and tax codes are at most this long. */
+// An amount can have a currency code and a tax code.
+const MAX_CODE_COUNT = 2;
 const MAX_CODE_LENGTH = 3;
 
 /** Words that lead into an amount in prose: "a payment of $20.00". */
@@ -31,20 +32,29 @@ function endsWithLinkingWord(words: string[]): boolean {
 }
 
 function hasOnlyCodes(cell: Cell): boolean {
-  return cell.words.every((word) => word.length <= MAX_CODE_LENGTH);
+  return (
+    cell.words.length <= MAX_CODE_COUNT &&
+    cell.words.every((word) => word.length <= MAX_CODE_LENGTH)
+  );
+}
+
+/** A date in its own column, which does not describe the next amount. */
+function endsWithYear(cell: Cell): boolean {
+  return /\b20\d\d$/.test(cell.numericText);
 }
 
 function collectRowEntries(rows: Row[], rowIndex: number): AmountEntry[] {
   const row = rows[rowIndex];
-  const hasNoText = row.every(hasOnlyCodes);
   const entries: AmountEntry[] = [];
   // A label applies to every amount on its right, up to the next label.
   let role: AmountRole | undefined;
+  let followsText = false;
   for (const cell of row) {
+    followsText ||= !hasOnlyCodes(cell) && !endsWithYear(cell);
     const amounts = findAmounts(cell.numericText);
     if (amounts.length === 0) role = classifyAmountLabel(cell.words) ?? role;
     const needsLabel =
-      !role && hasNoText && amounts.some((amount) => amount.isWellFormed);
+      !role && !followsText && amounts.some((amount) => amount.isWellFormed);
     const detachedRole = needsLabel
       ? findDetachedRole(rows, rowIndex, cell)
       : undefined;
@@ -54,6 +64,7 @@ function collectRowEntries(rows: Row[], rowIndex: number): AmountEntry[] {
         cell.numericText.slice(labelStart, amount.start),
       );
       role = classifyAmountLabel(words) ?? role;
+      if (role === 'tax') role = findWrappedRole(rows, rowIndex) ?? role;
       entries.push({
         ...amount,
         role: role ?? detachedRole,

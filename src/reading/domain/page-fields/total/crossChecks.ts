@@ -31,9 +31,25 @@ function getPrecedingEntries(entries: AmountEntry[], index: number) {
   return entries.slice(Math.max(0, index - SEARCH_WINDOW), index);
 }
 
+/** Change with an unknown label is the tendered money minus an earlier amount. */
+function isChange(
+  entry: AmountEntry,
+  index: number,
+  entries: AmountEntry[],
+): boolean {
+  if (entry.role && entry.role !== 'weakTotal') return entry.role === 'change';
+  const payment: AmountEntry | undefined = entries[index - 1];
+  return (
+    payment?.role === 'tendered' &&
+    getPrecedingEntries(entries, index - 1).some(
+      ({ cents }) => cents > 0 && cents === payment.cents - entry.cents,
+    )
+  );
+}
+
 /** Returns the money tendered minus the change, in cents. */
 export function findNetPayment(entries: AmountEntry[]): number | undefined {
-  const changeIndex = entries.findIndex((entry) => entry.role === 'change');
+  const changeIndex = entries.findIndex(isChange);
   if (changeIndex < 0) return undefined;
   const changeCents = entries[changeIndex].cents;
   const preceding = getPrecedingEntries(entries, changeIndex).reverse();

@@ -5,6 +5,7 @@ import { hasSalutation } from '../layout/prose';
 import type { Row } from '../types';
 import { isExplicitTotal } from './classifyAmountLabel';
 import { type AmountEntry, collectAmountEntries } from './collectAmountEntries';
+import { CURRENCY } from './currency';
 import { formatCents } from './formatCents';
 import { type Evidence, gatherEvidence } from './gatherEvidence';
 import { refineRoles } from './refineRoles';
@@ -13,14 +14,20 @@ import { canBeTotal, scoreAmount } from './scoreAmount';
 /** Just below a plain total, so that a disagreement makes the total doubtful. */
 const NET_PAYMENT_SCORE = 5;
 
-/** With fewer amounts than this, an unlabeled one is not taken for a total. */
+/** With fewer amounts than this, an unlabeled total needs a currency. */
 const MIN_PRICE_LIST_LENGTH = 3;
+
+const CURRENCY_PATTERN = new RegExp(CURRENCY);
+
+function hasCurrency(row: Row): boolean {
+  return row.some((cell) => CURRENCY_PATTERN.test(cell.text.toLowerCase()));
+}
 
 /** Keeps labeled amounts, and unlabeled ones that may have lost their label. */
 function selectPossibleTotals(
   entries: AmountEntry[],
   evidence: Evidence,
-  isLetter: boolean,
+  rows: Row[],
 ): AmountEntry[] {
   const tabular = entries.filter(
     (entry) =>
@@ -31,9 +38,10 @@ function selectPossibleTotals(
     0,
   );
   const mayLackLabel =
-    !isLetter &&
-    tabular.length >= MIN_PRICE_LIST_LENGTH &&
-    largestUnlabeled > evidence.largestTotal;
+    largestUnlabeled > evidence.largestTotal &&
+    !hasSalutation(rows) &&
+    (tabular.length >= MIN_PRICE_LIST_LENGTH ||
+      tabular.some(({ rowIndex }) => hasCurrency(rows[rowIndex])));
   return tabular.filter(({ role, cents }) =>
     role
       ? canBeTotal(role)
@@ -51,11 +59,7 @@ function listReadings(entry: AmountEntry): AmountEntry[] {
 export function extractTotal(rows: Row[]): PageField {
   const entries = refineRoles(collectAmountEntries(rows), rows);
   const evidence = gatherEvidence(entries);
-  const candidates = selectPossibleTotals(
-    entries,
-    evidence,
-    hasSalutation(rows),
-  )
+  const candidates = selectPossibleTotals(entries, evidence, rows)
     .flatMap(listReadings)
     .map((entry) => scoreAmount(entry, evidence))
     // Of two equally scored amounts, the lower one on the page is final.

@@ -26,7 +26,9 @@ interface NumberToken {
 const CONTEXT_LENGTH = 8;
 
 const CURRENCY_PREFIX_PATTERN = new RegExp(`${CURRENCY} ?$`);
-const CURRENCY_SUFFIX_PATTERN = new RegExp(`^(?:[.,]-| ?${CURRENCY}(?! ?\\d))`);
+const CURRENCY_SUFFIX_PATTERN = new RegExp(
+  `^(?:[.,]-| ?${CURRENCY}(?! ?[\\d/]))`,
+);
 const MINUS_PREFIX_PATTERN = new RegExp(`(?<!-)-${CURRENCY}?$`);
 
 /** A space groups thousands only before a decimal comma or a currency. */

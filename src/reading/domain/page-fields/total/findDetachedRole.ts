@@ -9,11 +9,13 @@ const MAX_LABEL_OFFSET = 1.8;
 /** An amount and its currency or tax code. */
 const MAX_LONE_AMOUNT_CELL_COUNT = 2;
 
-/** Does not match a rate, as in the label "VAT 19.00%". */
-const PRICE_PATTERN = /\d[.,]\d\d(?![\d.,]| ?%)/;
+/** A price or a date, but not a rate as in the label "VAT 19.00%". */
+const VALUE_PATTERN = /\d[.,/]\d\d(?! ?%)/;
+
+const LABEL_CONTINUATION_PATTERN = /^\(?(?:of |incl|gst|vat|tax)/i;
 
 function isLabel(cell: Cell): boolean {
-  return !isSentence(cell) && !PRICE_PATTERN.test(cell.numericText);
+  return !isSentence(cell) && !VALUE_PATTERN.test(cell.numericText);
 }
 
 /** Labels without an amount on the two adjacent rows, nearest first. */
@@ -29,6 +31,18 @@ function listAdjacentLabels(rows: Row[], rowIndex: number, cell: Cell): Cell[] {
         getOffset(label) < MAX_LABEL_OFFSET * cell.height,
     )
     .sort((first, second) => getOffset(first) - getOffset(second));
+}
+
+/** Reads a label that wraps, as in "Total inclusive" above "of VAT 23.80". */
+export function findWrappedRole(
+  rows: Row[],
+  rowIndex: number,
+): AmountRole | undefined {
+  const [cell] = rows[rowIndex];
+  if (!LABEL_CONTINUATION_PATTERN.test(cell.text)) return undefined;
+  const previousRow: Row | undefined = rows[rowIndex - 1];
+  if (previousRow?.length !== 1 || !isLabel(previousRow[0])) return undefined;
+  return classifyAmountLabel([...previousRow[0].words, ...cell.words]);
 }
 
 /** Finds the label of an amount whose own row has none. */

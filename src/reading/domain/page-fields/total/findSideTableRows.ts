@@ -20,18 +20,24 @@ function describeRow(row: Row) {
 }
 
 /**
- * Returns the indexes of the rows that belong to a tax
- * summary or to a list of suggested tips. Both print totals of their own.
+ * Returns the indexes of the rows that belong to a tax summary or to a list of
+ * suggested tips. Both print totals of their own.
  */
-export function findSideTableRows(rows: Row[]): Set<number> {
+export function findSideTableRows(
+  rows: Row[],
+  firstSumRowIndex: number,
+): Set<number> {
   const rowIndexes = new Set<number>();
   const descriptions = rows.map(describeRow);
   let taxSummaryEnd = -1;
   descriptions.forEach((description, rowIndex) => {
     if (description.isTaxSummaryHeading)
       taxSummaryEnd = rowIndex + TAX_SUMMARY_ROW_COUNT;
+    // The page's first sum can follow the summary without being part of it.
     const isInTaxSummary =
-      rowIndex <= taxSummaryEnd && !description.isFinalTotal;
+      rowIndex !== firstSumRowIndex &&
+      rowIndex <= taxSummaryEnd &&
+      !description.isFinalTotal;
     // One rate is a charge; several next to each other are suggestions.
     const nearbyTipRateCount = descriptions
       .slice(Math.max(0, rowIndex - 1), rowIndex + 2)

@@ -47,7 +47,12 @@ export function gatherEvidence(entries: AmountEntry[]): Evidence {
       evidence.largestTotal = Math.max(evidence.largestTotal, cents);
     }
     // An amount without a role may be a total whose label is unreadable.
-    if (isExplicitTotal(role) || role === 'weakTotal' || !role) {
+    if (
+      isExplicitTotal(role) ||
+      role === 'weakTotal' ||
+      role === 'card' ||
+      !role
+    ) {
       addDerivations(index, cents);
       if (alternativeCents) addDerivations(index, alternativeCents);
     }

@@ -30,8 +30,7 @@ const CONFIRMATION_SCORES = {
 };
 
 const CONTEXT_SCORES = {
-  isLargestTotal: 0.5,
-  isIntermediateSum: -5,
+  isIntermediateSum: -6,
   isMalformed: -3,
   isInSentence: -2,
   hasDetachedLabel: -2,
@@ -56,7 +55,6 @@ export function scoreAmount(entry: AmountEntry, evidence: Evidence): Candidate {
   });
   const isConfirmed = confirmationScore > 0;
   const contextScore = sumScores(CONTEXT_SCORES, {
-    isLargestTotal: cents === evidence.largestTotal,
     isIntermediateSum:
       evidence.intermediateSums.has(cents) && cents !== netPayment,
     isMalformed: !entry.isWellFormed && !isConfirmed,
