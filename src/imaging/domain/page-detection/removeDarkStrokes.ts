@@ -41,7 +41,7 @@ const PASSES = [
  * surface, blending shifted copies is faster than Skia's morphology filters.
  */
 export async function removeDarkStrokes(
-  { skia, track, yieldIfDue }: SkiaScope,
+  { skia, track }: SkiaScope,
   image: SkImage,
 ): Promise<SkImage> {
   const paint = track(skia.Paint());
