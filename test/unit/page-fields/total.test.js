@@ -191,3 +191,19 @@ test('a price list in a letter gives no total', () => {
 
   expect(extractTotal(lines).value).toBeNull();
 });
+
+test.each(['Total (12.00)', 'Total 12.00 CR', 'Total -EUR 12.00'])(
+  'the refund "%s" is not confident',
+  (line) => {
+    expect(extractTotal([line]).isConfident).toBe(false);
+  },
+);
+
+test('a total is not confident when its sum holds with and without a detached digit', () => {
+  expect(
+    extractTotal(['Subtotal 1 150.00', 'Tax 92.00', 'Total 1 242.00']),
+  ).toMatchObject({
+    isConfident: false,
+    candidates: expect.arrayContaining(['1242.00']),
+  });
+});

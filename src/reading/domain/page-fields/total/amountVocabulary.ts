@@ -56,6 +56,7 @@ export const matchAmountLabels = createPhraseMatcher({
     tip guide, previous, forward, remaining, card balance, minimum,
     if paid after, late, year to date, ytd, weight, gallons, liters, litres,
     hours, kwh, per person, pro person, par personne, por persona, punkte,
-    skonto, guthaben, stammkapital, capital, cagnotte, puntos`,
+    skonto, guthaben, stammkapital, capital social, capital de,
+    share capital, cagnotte, puntos`,
   summary: 'summary, analysis, breakdown, récapitulatif, desglose',
 });

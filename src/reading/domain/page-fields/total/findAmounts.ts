@@ -29,7 +29,7 @@ const CURRENCY_PREFIX_PATTERN = new RegExp(`${CURRENCY} ?$`);
 const CURRENCY_SUFFIX_PATTERN = new RegExp(
   `^(?:[.,]-| ?${CURRENCY}(?! ?[\\d/]))`,
 );
-const MINUS_PREFIX_PATTERN = new RegExp(`(?<!-)-${CURRENCY}?$`);
+const MINUS_PREFIX_PATTERN = new RegExp(`(?<!-)-(?:${CURRENCY} ?)?$`);
 
 /** A space groups thousands only before a decimal comma or a currency. */
 const SPACED_THOUSANDS = String.raw`\d{1,3}(?: \d{3}){1,3}(?=,\d| ?${CURRENCY})`;
@@ -101,6 +101,16 @@ function parseWholeAmount({
   };
 }
 
+/** "-12.00", "12.00-", "(12.00)" or "12.00 CR". */
+function isNegativeAmount({ prefix, suffix }: NumberToken): boolean {
+  const isParenthesized = /\(\p{Sc}?$/u.test(prefix) && suffix.startsWith(')');
+  return (
+    MINUS_PREFIX_PATTERN.test(prefix) ||
+    /^(?:-| ?cr)$/.test(suffix) ||
+    isParenthesized
+  );
+}
+
 /** Returns the money amounts in `foldedText`, from left to right. */
 export function findAmounts(foldedText: string): AmountMatch[] {
   const text = replaceInfixCurrency(foldedText);
@@ -119,9 +129,12 @@ export function findAmounts(foldedText: string): AmountMatch[] {
       parseDamagedDecimal(token) ??
       parseWholeAmount(token);
     if (!amount) continue;
-    const isNegative =
-      MINUS_PREFIX_PATTERN.test(token.prefix) || token.suffix === '-';
-    amounts.push({ ...amount, isNegative, start, end });
+    amounts.push({
+      ...amount,
+      isNegative: isNegativeAmount(token),
+      start,
+      end,
+    });
   }
   return amounts;
 }

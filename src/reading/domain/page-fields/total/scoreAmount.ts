@@ -73,11 +73,17 @@ export function scoreAmount(entry: AmountEntry, evidence: Evidence): Candidate {
     isExplicitTotal(role) &&
     contextScore >= 0 &&
     !entry.alternativeCents;
+  // In "Total 1 242.00", the 1 is a quantity or the thousands digit.
+  const isAmbiguous =
+    /^\d{3}\./.test(formatCents(cents)) &&
+    (entry.alternativeCents ?? 0) > cents;
   return {
     value: formatCents(cents),
     score: roleScore + confirmationScore + contextScore,
     // The value has no sign, so a refund would otherwise pass for a purchase.
     isWellSupported:
-      !entry.isNegative && (isConfirmedTotal || isSolePlainTotal),
+      !entry.isNegative &&
+      !isAmbiguous &&
+      (isConfirmedTotal || isSolePlainTotal),
   };
 }
