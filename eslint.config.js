@@ -37,7 +37,7 @@ function getLayerRestrictions(directory, layerIndex) {
   ].filter((name) => name !== directory);
   return [
     {
-      regex: `^@/(${forbiddenDirectories.join('|')})(/|$)`,
+      regex: `^(@/|(\\.\\./){2,})(${forbiddenDirectories.join('|')})(/|$)`,
       message: `src/${directory} may import only from lower layers.`,
     },
     {

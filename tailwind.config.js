@@ -43,9 +43,9 @@ module.exports = {
           `${lineHeight}px`,
         ]),
         // A line height pushes the text of an iOS input off center.
-        input: `${textSizeTokens.body.fontSize}px`,
+        input: `${textSizeTokens.paragraph.fontSize}px`,
       },
-      letterSpacing: { overline: '1.6px' },
+      letterSpacing: { section: '1.6px' },
     },
   },
 };

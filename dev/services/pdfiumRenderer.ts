@@ -5,14 +5,13 @@ import type {
   PDFiumPageRender,
 } from '@hyzyla/pdfium';
 
+import { POINTS_PER_INCH } from '@/services/pdfRenderer';
 import type {
   ImageEncoding,
   ImageFile,
   PdfRenderer,
   SourceReader,
 } from '@/services/types';
-
-const POINTS_PER_INCH = 72;
 
 interface PdfiumHost {
   sourceReader: SourceReader;

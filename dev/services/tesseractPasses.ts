@@ -1,6 +1,6 @@
 import type { ImageLike, Page, PSM, Worker } from 'tesseract.js';
 
-import { isSideways } from '@/reading/domain/ocr/orderLines';
+import { isSideways } from '@/reading/domain/text-recognition/orderLines';
 import type { TextBlock } from '@/services/types';
 
 import {

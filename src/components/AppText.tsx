@@ -4,15 +4,15 @@ import { Text, type TextProps } from 'react-native';
 import { TONE_STYLES, type Tone } from '@/design-system';
 
 const VARIANT_CLASSES = {
-  display: 'font-serif text-display',
+  hero: 'font-serif text-hero',
   title: 'font-serif text-title',
   action: 'font-serif text-action',
-  heading: 'font-serif text-body',
-  body: 'font-sans text-body',
-  label: 'font-sans-medium text-body',
-  caption: 'font-sans text-caption',
-  captionStrong: 'font-sans-medium text-caption',
-  overline: 'font-sans text-overline uppercase tracking-overline',
+  cardTitle: 'font-serif text-paragraph',
+  paragraph: 'font-sans text-paragraph',
+  emphasis: 'font-sans-medium text-paragraph',
+  small: 'font-sans text-small',
+  smallEmphasis: 'font-sans-medium text-small',
+  sectionTitle: 'font-sans text-section uppercase tracking-section',
 };
 
 interface Props extends TextProps {
@@ -21,7 +21,7 @@ interface Props extends TextProps {
 }
 
 export function AppText({
-  variant = 'body',
+  variant = 'paragraph',
   tone = 'default',
   className,
   ...textProps

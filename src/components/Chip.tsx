@@ -43,7 +43,7 @@ export function Chip({
         )}
       >
         {visibleIcon && <Icon name={visibleIcon} size={15} tone={tone} />}
-        <AppText variant="captionStrong" tone={tone} className="shrink">
+        <AppText variant="smallEmphasis" tone={tone} className="shrink">
           {label}
         </AppText>
       </View>

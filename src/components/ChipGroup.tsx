@@ -13,7 +13,7 @@ export function ChipGroup<Value>({
 }: SingleChoiceProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label}>
-      <AppText variant="captionStrong" tone="soft">
+      <AppText variant="smallEmphasis" tone="soft">
         {label}
       </AppText>
       <ChipRow>

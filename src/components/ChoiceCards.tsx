@@ -39,7 +39,7 @@ export function ChoiceCards<Value>({
             >
               {option.preview}
               <AppText
-                variant="captionStrong"
+                variant="smallEmphasis"
                 tone={isSelected ? 'accent' : 'default'}
                 className="w-full text-center"
               >
@@ -47,7 +47,7 @@ export function ChoiceCards<Value>({
               </AppText>
               {option.description !== undefined && (
                 <AppText
-                  variant="caption"
+                  variant="small"
                   tone="faint"
                   className="w-full text-center"
                 >

@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 
 export function Footnote({ children }: PropsWithChildren) {
   return (
-    <AppText variant="caption" tone="faint" className="px-1">
+    <AppText variant="small" tone="faint" className="px-1">
       {children}
     </AppText>
   );

@@ -40,11 +40,11 @@ export function Notice({
         BORDER_CLASSES[tone],
       )}
     >
-      <AppText variant="heading" tone={tone}>
+      <AppText variant="cardTitle" tone={tone}>
         {title}
       </AppText>
       {message !== undefined && (
-        <AppText variant="caption" tone="soft">
+        <AppText variant="small" tone="soft">
           {message}
         </AppText>
       )}

@@ -24,11 +24,11 @@ export function RowContent({
     <View className="min-h-14 flex-row items-center gap-3 px-3 py-2">
       {leading}
       <View className="min-w-[30%] flex-1">
-        <AppText variant="label" numberOfLines={3}>
+        <AppText variant="emphasis" numberOfLines={3}>
           {title}
         </AppText>
         {description !== undefined && (
-          <AppText variant="caption" tone={descriptionTone}>
+          <AppText variant="small" tone={descriptionTone}>
             {description}
           </AppText>
         )}

@@ -35,7 +35,7 @@ export function ScreenHeader({
           <AppText role="heading" variant="title" numberOfLines={2}>
             {title}
           </AppText>
-          <AppText variant="caption" tone="faint" numberOfLines={2}>
+          <AppText variant="small" tone="faint" numberOfLines={2}>
             {subtitle}
           </AppText>
         </View>

@@ -14,12 +14,17 @@ export function Section({ title, detail, children }: Props) {
   return (
     <View className="gap-2.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-1">
-        <AppText role="heading" aria-level={2} variant="overline" tone="soft">
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="sectionTitle"
+          tone="soft"
+        >
           {title}
         </AppText>
         {detail !== undefined && (
           <AppText
-            variant="caption"
+            variant="small"
             tone="faint"
             accessibilityLiveRegion="polite"
           >

@@ -30,7 +30,7 @@ export function SegmentedControl<Value>({
             )}
           >
             <AppText
-              variant="label"
+              variant="emphasis"
               tone={isSelected ? 'inverse' : 'soft'}
               className="text-center"
             >

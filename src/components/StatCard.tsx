@@ -20,10 +20,10 @@ export function StatCard({ label, count, tone }: Props) {
       aria-label={`${label}: ${formatInteger(count)}`}
       className="w-[45%] grow items-center rounded-md border border-line bg-card p-3"
     >
-      <AppText variant="display" tone={tone}>
+      <AppText variant="hero" tone={tone}>
         {formatInteger(count)}
       </AppText>
-      <AppText variant="caption" tone="soft" className="text-center">
+      <AppText variant="small" tone="soft" className="text-center">
         {label}
       </AppText>
     </View>

@@ -21,7 +21,7 @@ export function StatusBadge({ label, icon, tone }: Props) {
       )}
     >
       <Icon name={icon} size={13} tone={tone} />
-      <AppText variant="captionStrong" tone={tone} className="shrink">
+      <AppText variant="smallEmphasis" tone={tone} className="shrink">
         {label}
       </AppText>
     </View>

@@ -26,7 +26,7 @@ export function TextButton({
         disabled && 'opacity-40',
       )}
     >
-      <AppText variant="label" tone={tone} className="text-center">
+      <AppText variant="emphasis" tone={tone} className="text-center">
         {label}
       </AppText>
     </Pressable>

@@ -18,7 +18,7 @@ export function TextField({ label, hint, error = null, ...inputProps }: Props) {
   useAnnouncement(error);
   return (
     <View className="gap-1">
-      <AppText variant="captionStrong" tone="soft" aria-hidden>
+      <AppText variant="smallEmphasis" tone="soft" aria-hidden>
         {label}
       </AppText>
       <TextInput
@@ -37,12 +37,12 @@ export function TextField({ label, hint, error = null, ...inputProps }: Props) {
         {...inputProps}
       />
       {error !== null && (
-        <AppText role="alert" variant="caption" tone="danger">
+        <AppText role="alert" variant="small" tone="danger">
           {error}
         </AppText>
       )}
       {error === null && hint !== undefined && (
-        <AppText variant="caption" tone="faint">
+        <AppText variant="small" tone="faint">
           {hint}
         </AppText>
       )}

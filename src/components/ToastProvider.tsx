@@ -38,7 +38,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
             role="alert"
             className="max-w-full rounded-lg bg-content px-4 py-2.5"
           >
-            <AppText variant="label" tone="inverse" numberOfLines={4}>
+            <AppText variant="emphasis" tone="inverse" numberOfLines={4}>
               {toast.message}
             </AppText>
           </View>

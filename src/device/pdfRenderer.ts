@@ -1,4 +1,5 @@
 import { createTemporaryPath } from '@/lib/temporaryFiles';
+import { POINTS_PER_INCH } from '@/services/pdfRenderer';
 import type {
   ImageEncoding,
   ImageFile,
@@ -10,8 +11,6 @@ import { deleteTemporaryFile } from './cache';
 import { prepareAppFile } from './localFiles';
 import { withProviderErrors } from './providerErrors';
 import { getPdfPageRenderer } from '../../modules/pdf-page-renderer';
-
-const POINTS_PER_INCH = 72;
 
 function getPageSize(uri: string, page: number): Promise<PdfPageSize> {
   return getPdfPageRenderer().getPageSize(uri, page - 1);

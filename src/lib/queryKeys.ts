@@ -1,4 +1,4 @@
-export const queryKeys = {
+export const QUERY_KEYS = {
   history: ['history'],
   presets: ['presets'],
   settings: ['settings'],

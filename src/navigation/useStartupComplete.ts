@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useFontsReady } from '@/design-system';
-import { queryKeys } from '@/lib/queryKeys';
+import { QUERY_KEYS } from '@/lib/queryKeys';
 import { useSettingsReady } from '@/preferences';
 import { useServices } from '@/services';
 
@@ -12,7 +12,7 @@ export function useStartupComplete(): boolean {
   const areSettingsReady = useSettingsReady();
   // Awaited, so that it cannot delete a file that the user has just picked.
   const cacheCleanup = useQuery({
-    queryKey: queryKeys.cacheCleanup,
+    queryKey: QUERY_KEYS.cacheCleanup,
     queryFn: () => appFiles.clearCache().then(() => null),
   });
   return areFontsReady && areSettingsReady && cacheCleanup.isFetched;

@@ -1,4 +1,4 @@
-export { detectLanguage } from './domain/ocr/detectLanguage';
+export { detectLanguage } from './domain/text-recognition/detectLanguage';
 export { extractPageFields } from './domain/page-fields/extractPageFields';
 export { parseTypedFieldValue } from './domain/page-fields/parseTypedFieldValue';
 export { useDateOrder } from './hooks/useDateOrder';

@@ -1,6 +1,7 @@
 export { RuleBuilderScreen } from './components/builder/RuleBuilderScreen';
 export { NamePreviewScreen } from './components/preview/NamePreviewScreen';
-export { createDraftSetting } from './domain/rememberedDraft';
-export { usePageReader } from './hooks/usePageReader';
+export { getHistoryLabel } from './domain/getHistoryLabel';
+export { createDraftSetting } from './domain/persistedDraft';
+export { usePageFields } from './hooks/usePageFields';
 export { useRuleEditor } from './hooks/useRuleEditor';
-export type { PageReader, PreviewSource, RuleEditor } from './types';
+export type { FieldRecognizer, PreviewSource, RuleEditor } from './types';

@@ -33,13 +33,13 @@ export interface PreviewSource extends NameSource {
   isSaved: boolean;
 }
 
-export interface PageReader<Source extends PreviewSource> {
+export interface FieldRecognizer<Source extends PreviewSource> {
   /** The sources, with `pageFields` where they have been read. */
   sources: Source[];
   /** How many sources the rule still needs to have read. */
-  unreadCount: number;
+  unrecognizedCount: number;
   /** Resolves to false when it was cancelled. */
-  readPages(): Promise<boolean>;
+  recognizePages(): Promise<boolean>;
   /** A null `value` restores what was recognized. */
   correctField(
     sourceId: string,

@@ -53,7 +53,7 @@ export interface DestinationWriter {
   /** Rejects unless a complete copy exists under exactly `name`. */
   writeFile(name: string, sourceUri: string): Promise<void>;
   /** Rejects when the written files did not reach the user. */
-  finishJob(signal: AbortSignal): Promise<void>;
+  finishJob?(signal: AbortSignal): Promise<void>;
 }
 
 export type RunState = 'draft' | 'running' | 'done' | 'failed';

@@ -27,3 +27,5 @@ export interface PdfRenderer {
   ): Promise<ImageFile>;
   closeDocument(uri: string): Promise<void>;
 }
+
+export const POINTS_PER_INCH = 72;

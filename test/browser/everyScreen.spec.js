@@ -2,7 +2,7 @@ import axe from 'axe-core';
 
 import { expect, test } from './support/fixtures';
 import { doubleTextSize, findLayoutFaults } from './support/layoutChecks';
-import { SCREEN_TOURS } from './support/screenTours';
+import { SCREEN_SCENARIOS } from './support/screenScenarios';
 
 const DISPLAYS = [
   { viewport: { width: 320, height: 568 }, hasLargeText: false },
@@ -17,10 +17,10 @@ async function findAxeViolations() {
   );
 }
 
-for (const [toolName, runTour] of Object.entries(SCREEN_TOURS)) {
+for (const [toolName, visitScreens] of Object.entries(SCREEN_SCENARIOS)) {
   test(`${toolName}: axe finds no violation`, async ({ app, page }) => {
     await page.evaluate(axe.source);
-    await runTour(app, async (screenName) => {
+    await visitScreens(app, async (screenName) => {
       expect
         .soft(await page.evaluate(findAxeViolations), screenName)
         .toEqual([]);
@@ -31,7 +31,7 @@ for (const [toolName, runTour] of Object.entries(SCREEN_TOURS)) {
     app,
     page,
   }) => {
-    await runTour(app, async (screenName) => {
+    await visitScreens(app, async (screenName) => {
       for (const { viewport, hasLargeText } of DISPLAYS) {
         await page.setViewportSize(viewport);
         const styleTag = hasLargeText ? await doubleTextSize(page) : null;
@@ -58,7 +58,7 @@ for (const [toolName, runTour] of Object.entries(SCREEN_TOURS)) {
         origins.add(new URL(request.url()).origin);
     });
     await page.reload();
-    await runTour(app, () => {});
+    await visitScreens(app, () => {});
 
     expect([...origins]).toEqual([baseURL]);
   });

@@ -190,32 +190,40 @@ test.describe('PDF to Image', () => {
 });
 
 test.describe('Organize PDF', () => {
-  test('two PDFs merge with their pages moved, rotated and omitted', async ({
-    app,
-  }) => {
+  async function createAndReadPdf(app) {
+    await app.tapButtons('Create', 'Save to folder');
+    await app.expectResult('1 file saved');
+    return readPdf((await app.readOutputFiles())['A organized.pdf']);
+  }
+
+  test('two PDFs merge in the order of the list', async ({ app }) => {
     await app.openTool('Organize PDF', [
       await createPdf('A.pdf', 2, { label: 'A' }),
-      await createPdf('B.pdf', 2, { label: 'B' }),
+      await createPdf('B.pdf', 1, { label: 'B' }),
     ]);
-    await app.tapButtons('Rotate page 1');
-    await app.getControl('checkbox', 'Keep page 2').click();
-    await app.tapButtons(
-      /^Page 4/,
-      'Move up',
-      'Done',
-      'Create',
-      'Save to folder',
-    );
-    await app.expectResult('1 file saved');
+    await app.tapButtons(/^Page 3/, 'Move up', 'Done');
 
-    const pages = await readPdf(
-      (await app.readOutputFiles())['A organized.pdf'],
-    );
-    expect(pages.map(({ text, width }) => [text, width])).toEqual([
-      ['A 1', 842],
-      ['B 2', 595],
-      ['B 1', 595],
+    expect((await createAndReadPdf(app)).map((page) => page.text)).toEqual([
+      'A 1',
+      'B 1',
+      'A 2',
     ]);
+  });
+
+  test('a rotated page is saved rotated', async ({ app }) => {
+    await app.openTool('Organize PDF', await createPdf('A.pdf', 2));
+    await app.tapButtons('Rotate page 1');
+
+    expect((await createAndReadPdf(app)).map((page) => page.width)).toEqual([
+      842, 595,
+    ]);
+  });
+
+  test('an unchecked page is omitted', async ({ app }) => {
+    await app.openTool('Organize PDF', await createPdf('A.pdf', 2));
+    await app.getControl('checkbox', 'Keep page 1').click();
+
+    expect(await createAndReadPdf(app)).toMatchObject([{ text: 'Sheet 2' }]);
   });
 
   test('splitting writes one PDF for each kept page', async ({ app }) => {

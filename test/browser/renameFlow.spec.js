@@ -170,29 +170,48 @@ test('three receipts are named from their recognized text', async ({ app }) => {
   });
 });
 
-test('an ambiguous date and a missing total are marked and can be corrected', async ({
-  app,
-}) => {
-  await app.openRuleBuilder(
-    await createTextImage('note.jpg', [
-      'Corner Bakery',
-      '12 Market Street',
-      'Date: 03/04/2026',
-    ]),
-  );
-  await app.tapButtons('Load preset', /^Receipts/, 'Preview all');
-  await expect(getRows(app)).toContainText(
-    /2026-04-03.*Check the date.*No total found/,
-  );
+test.describe('a page with an ambiguous date and no total', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.openRuleBuilder(
+      await createTextImage('note.jpg', [
+        'Corner Bakery',
+        '12 Market Street',
+        'Date: 03/04/2026',
+      ]),
+    );
+    await app.tapButtons('Load preset', /^Receipts/, 'Preview all');
+  });
 
-  await getRows(app).click();
-  await app.selectOption('2026-03-04');
-  await app.getField('Type the total').fill('12,5 €');
-  await app.tapButtons('Done');
+  test('is marked in the preview', async ({ app }) => {
+    await expect(getRows(app)).toContainText(
+      /2026-04-03.*Check the date.*No total found/,
+    );
+  });
 
-  await expect(getRows(app)).toHaveText(
-    /OK2026-03-04_Corner Bakery_12\.50\.jpg$/,
-  );
+  test('takes another candidate date', async ({ app }) => {
+    await getRows(app).click();
+    await app.selectOption('2026-03-04');
+    await app.tapButtons('Done');
+
+    await expect(app.getNewNames()).toHaveText(/^2026-03-04_/);
+  });
+
+  test('takes a typed total', async ({ app }) => {
+    await getRows(app).click();
+    await app.getField('Type the total').fill('12,5 €');
+    await app.tapButtons('Done');
+
+    await expect(app.getNewNames()).toHaveText(/_12\.50\.jpg$/);
+  });
+
+  test('leaves none of its text in history', async ({ app, page }) => {
+    await app.tapButtons('Save copies', 'Done');
+
+    await expect(app.getButton(/^Renamed/)).toBeVisible();
+    expect(
+      await page.evaluate(() => JSON.stringify(localStorage)),
+    ).not.toContain('Bakery');
+  });
 });
 
 test('a new job does not inherit the numbers that Rename more carried on', async ({

@@ -90,7 +90,7 @@ test('Retake replaces the page', async ({ app }) => {
   expect(await app.countAppFiles('documents')).toBe(1);
 });
 
-test('a draft survives Clear cache and a reload in the middle of a scan', async ({
+test('a draft keeps its edits through a reload in the middle of a scan', async ({
   app,
   page,
 }) => {
@@ -98,7 +98,7 @@ test('a draft survives Clear cache and a reload in the middle of a scan', async 
   await app.selectOption('Grayscale');
   await expect(app.getControl('radio', 'Grayscale')).toBeChecked();
   await page.reload();
-  await app.tapButtons('Settings', /^Clear cache/, 'Back', 'Scanner');
+  await app.tapButtons('Scanner');
   await expect(app.getText('Your unfinished scan is still here')).toBeVisible();
   await app.tapButtons('Crop page 1');
 
@@ -106,9 +106,7 @@ test('a draft survives Clear cache and a reload in the middle of a scan', async 
   await expect.poll(() => getTopLeftHandlePercent(app)).toEqual(SHEET_CORNER);
 });
 
-test('the pages remain for a second export, and Done then deletes the draft', async ({
-  app,
-}) => {
+test('the pages remain for a second export', async ({ app }) => {
   await importTwoPages(app);
   await app.tapButtons('Save as images');
   await app.getField('File name').fill('Bills');
@@ -126,7 +124,31 @@ test('the pages remain for a second export, and Done then deletes the draft', as
     'Bills_001.jpg',
     'Bills_002.jpg',
   ]);
-  expect(await app.countAppFiles('documents')).toBe(0);
+});
+
+test('Done after a save deletes the draft', async ({ app }) => {
+  await importTwoPages(app);
+  await app.tapButtons('Save as images', 'Save to folder', 'Done');
+
+  await expect.poll(() => app.countAppFiles('documents')).toBe(0);
+});
+
+test('a draft survives Clear cache', async ({ app }) => {
+  await importTwoPages(app);
+  await app.tapButtons('Back', 'Settings', /^Clear cache/, 'Back', 'Scanner');
+
+  await expect(app.getButton(/^Page \d/)).toHaveCount(2);
+});
+
+test('Retry the rest offers only the page that failed', async ({ app }) => {
+  await importTwoPages(app);
+  await app.tapButtons('Save as images');
+  await app.getField('File name').fill('Bills');
+  await app.suspendWrite('Bills_002.jpg');
+  await app.resumeWrite('The card is full');
+  await app.tapButtons('Save to folder', 'Retry the rest');
+
+  await expect(app.getNewNames()).toHaveText(['Bills_002.jpg']);
 });
 
 test('discarding a scan leaves no files', async ({ app }) => {

@@ -40,19 +40,18 @@ test('five files of exactly 50 MB fill the batch, and a sixth exceeds the total'
   await expect(app.getText('Over the 250 MB total limit')).toBeVisible();
 });
 
-test('photos can be added to the selection and removed from it', async ({
-  app,
-}) => {
-  await app.openTool('Batch Rename', [JPEG, PNG]);
-  await app.tapButtons(`Remove ${JPEG.name}`);
+test('a second pick extends the selection', async ({ app }) => {
+  await app.openTool('Batch Rename', JPEG);
   await app.pickFiles(await createPhoto('UPPER.JPG'));
-  await expect(app.getText(/^2 photos/)).toBeVisible();
-  await app.tapButtons('Next');
 
-  await expect(app.getNewNames()).toHaveText([
-    'Image_001.png',
-    'Image_002.jpg',
-  ]);
+  await expect(app.getText(/^2 photos/)).toBeVisible();
+});
+
+test('a removed photo is not named', async ({ app }) => {
+  await app.openTool('Batch Rename', [JPEG, PNG]);
+  await app.tapButtons(`Remove ${JPEG.name}`, 'Next');
+
+  await expect(app.getNewNames()).toHaveText(['Image_001.png']);
 });
 
 test('a row displays a small thumbnail instead of the photo', async ({

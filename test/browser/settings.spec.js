@@ -25,7 +25,7 @@ test('new rules use the default separator and pad width after a restart', async 
   await expect(app.getNewNames()).toHaveText('Image-00001.jpg');
 });
 
-test('Clear cache shows the size of the shared copies and deletes them', async ({
+test('Clear cache takes the displayed size of the shared copies to zero', async ({
   app,
 }) => {
   await sharePhotos(app, PHOTO, 'Harbor');

@@ -14,8 +14,8 @@ jest.mock('pdf-lib/cjs', () => mockTrackEvaluation('pdf-lib/cjs'));
 jest.mock('exifreader', () => mockTrackEvaluation('exifreader'));
 jest.mock('franc-min', () => mockTrackEvaluation('franc-min'));
 jest.mock('expo-mlkit-ocr', () => mockTrackEvaluation('expo-mlkit-ocr'));
-jest.mock('@/reading/domain/ocr/recognizeImage', () =>
-  mockTrackEvaluation('@/reading/domain/ocr/recognizeImage'),
+jest.mock('@/reading/domain/text-recognition/recognizeImage', () =>
+  mockTrackEvaluation('@/reading/domain/text-recognition/recognizeImage'),
 );
 
 let RootComponent;

@@ -5,10 +5,10 @@ export const fontTokens = {
 };
 
 export const textSizeTokens = {
-  display: { fontSize: 25, lineHeight: 34 },
+  hero: { fontSize: 25, lineHeight: 34 },
   title: { fontSize: 20, lineHeight: 27 },
   action: { fontSize: 17, lineHeight: 24 },
-  body: { fontSize: 15, lineHeight: 22 },
-  caption: { fontSize: 13, lineHeight: 18 },
-  overline: { fontSize: 12, lineHeight: 16 },
+  paragraph: { fontSize: 15, lineHeight: 22 },
+  small: { fontSize: 13, lineHeight: 18 },
+  section: { fontSize: 12, lineHeight: 16 },
 };

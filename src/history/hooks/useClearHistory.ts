@@ -1,8 +1,8 @@
 import { useStoreMutation } from '@/components';
-import { queryKeys } from '@/lib/queryKeys';
+import { QUERY_KEYS } from '@/lib/queryKeys';
 
 import { clearHistory } from '../domain/historyStore';
 
 export function useClearHistory() {
-  return useStoreMutation(clearHistory, queryKeys.history).mutate;
+  return useStoreMutation(clearHistory, QUERY_KEYS.history).mutate;
 }

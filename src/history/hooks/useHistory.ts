@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { queryKeys } from '@/lib/queryKeys';
+import { QUERY_KEYS } from '@/lib/queryKeys';
 import { useServices } from '@/services';
 
 import { listHistory } from '../domain/historyStore';
@@ -10,7 +10,7 @@ import type { JobHistory } from '../types';
 export function useHistory(): JobHistory[] | undefined {
   const { store } = useServices();
   return useQuery({
-    queryKey: queryKeys.history,
+    queryKey: QUERY_KEYS.history,
     queryFn: () => listHistory(store),
   }).data;
 }

@@ -1,8 +1,8 @@
 import { useStoreMutation } from '@/components';
-import { queryKeys } from '@/lib/queryKeys';
+import { QUERY_KEYS } from '@/lib/queryKeys';
 
 import { recordJob } from '../domain/historyStore';
 
 export function useRecordJob() {
-  return useStoreMutation(recordJob, queryKeys.history).mutate;
+  return useStoreMutation(recordJob, QUERY_KEYS.history).mutate;
 }

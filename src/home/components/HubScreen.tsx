@@ -34,9 +34,9 @@ export function HubScreen({ onOpenTool, onOpenSettings }: Props) {
     >
       <ScrollContent>
         <InterruptedWriteNotice />
-        <AppText variant="display" className="px-1 pt-1">
+        <AppText variant="hero" className="px-1 pt-1">
           {'Give every photo\n'}
-          <AppText variant="display" tone="accent">
+          <AppText variant="hero" tone="accent">
             a name you can find.
           </AppText>
         </AppText>

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import {
   AppText,
   IconTile,
@@ -8,6 +10,7 @@ import {
 } from '@/components';
 import { useHistory, type JobHistory } from '@/history';
 import { formatCount } from '@/lib/format';
+import { useForegroundEffect } from '@/lib/useForegroundEffect';
 
 import { formatJobTime } from '../domain/formatJobTime';
 import { TOOLS } from '../tools';
@@ -18,6 +21,8 @@ interface Props {
 
 export function RecentJobs({ onOpenJob }: Props) {
   const jobs = useHistory();
+  const [now, setNow] = useState(() => new Date());
+  useForegroundEffect(() => setNow(new Date()));
   if (!jobs) return null;
   return (
     <Section title="Recent jobs">
@@ -34,10 +39,10 @@ export function RecentJobs({ onOpenJob }: Props) {
             key={job.id}
             leading={<IconTile icon={TOOLS[job.tool].icon} />}
             title={job.summary}
-            description={formatJobTime(job.createdAt, new Date())}
+            description={formatJobTime(job.createdAt, now)}
             trailing={
               job.fileCount > 0 && (
-                <AppText variant="caption" tone="faint">
+                <AppText variant="small" tone="faint">
                   {formatCount(job.fileCount, 'file')}
                 </AppText>
               )

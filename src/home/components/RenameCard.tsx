@@ -20,11 +20,11 @@ export function RenameCard({ onPress }: Props) {
       <AppText variant="title" tone="inverse">
         {title}
       </AppText>
-      <AppText variant="caption" tone="inverseSoft" className="max-w-70">
+      <AppText variant="small" tone="inverseSoft" className="max-w-70">
         {description}
       </AppText>
       <View className="mt-1 flex-row items-center gap-1.5 self-start rounded-full bg-accent px-4 py-2">
-        <AppText variant="captionStrong" tone="inverse">
+        <AppText variant="smallEmphasis" tone="inverse">
           Start
         </AppText>
         <Icon name="arrow-forward" size={15} tone="inverse" />

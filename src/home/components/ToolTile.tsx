@@ -26,8 +26,8 @@ export function ToolTile({ toolId, onPress }: Props) {
     >
       <IconTile icon={icon} />
       <View className="flex-1">
-        <AppText variant="heading">{title}</AppText>
-        <AppText variant="caption" tone="faint">
+        <AppText variant="cardTitle">{title}</AppText>
+        <AppText variant="small" tone="faint">
           {description}
         </AppText>
       </View>

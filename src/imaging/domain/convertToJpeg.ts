@@ -1,16 +1,16 @@
-import type { SkImage } from '@shopify/react-native-skia';
-
+import { releaseTemporaryFile } from '@/lib/temporaryFiles';
 import type { ImageCodec, ImageEncoding, ImageFile } from '@/services/types';
-import { passCheckpoint } from '@/tasks/domain/checkpoint';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 
 import type { ImageServices } from '../types';
 import type { ImageStructure } from './image-structure/types';
 import { getLongerSide, scaleSizeToArea } from './sizes';
 import {
   decodeImageFile,
-  renderImage,
+  flattenOnWhite,
   writeTemporaryImage,
 } from './skia/skiaImages';
+import { runInSkiaScope } from './skia/skiaScope';
 
 // A bitmap takes 4 bytes a pixel, and flattening transparency needs two of them.
 const MAX_OPAQUE_PIXELS = 52_000_000;
@@ -32,21 +32,6 @@ function transcodeImage(
   return imageCodec.downscaleImage(uri, maxSide, encoding);
 }
 
-async function renderOnWhite(
-  services: ImageServices,
-  file: ImageFile,
-): Promise<SkImage> {
-  const image = await decodeImageFile(services, file.uri);
-  try {
-    return renderImage(services.skia, file, (canvas) => {
-      canvas.clear(services.skia.Color('white'));
-      canvas.drawImage(image, 0, 0);
-    });
-  } finally {
-    image.dispose();
-  }
-}
-
 /** Resolves to an upright temporary JPEG, with transparent areas in white. */
 export async function convertToJpeg(
   services: ImageServices,
@@ -60,16 +45,12 @@ export async function convertToJpeg(
   });
   if (!structure.hasAlpha) return file;
 
-  const image = await renderOnWhite(services, file).finally(() =>
-    services.appFiles.deleteTemporaryFile(file.uri),
-  );
-  try {
-    await passCheckpoint();
-    return await writeTemporaryImage(services, image, {
-      format: 'jpeg',
-      quality,
-    });
-  } finally {
-    image.dispose();
-  }
+  return runInSkiaScope(services.skia, async (scope) => {
+    const image = flattenOnWhite(
+      scope,
+      scope.trackResource(await decodeImageFile(services, file.uri)),
+    );
+    await yieldAndCheckCancellation();
+    return writeTemporaryImage(services, image, { format: 'jpeg', quality });
+  }).finally(() => releaseTemporaryFile(services.appFiles, file.uri));
 }

@@ -1,4 +1,4 @@
-import type { Rotation, Size } from '../types';
+import type { ExifOrientation, Rotation, Size } from '../types';
 
 export function rotateClockwise(rotation: Rotation): Rotation {
   return ((rotation + 90) % 360) as Rotation;
@@ -11,4 +11,12 @@ export function getRotatedSize(
   return rotation % 180 === 0
     ? { width, height }
     : { width: height, height: width };
+}
+
+/** Orientations 5 to 8 transpose the image. */
+export function getDisplayedSize(
+  storedSize: Size,
+  orientation: ExifOrientation,
+): Size {
+  return getRotatedSize(storedSize, orientation >= 5 ? 90 : 0);
 }

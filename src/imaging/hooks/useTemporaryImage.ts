@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { TEMPORARY_FILE_META } from '@/lib/queryClient';
-import { queryKeys } from '@/lib/queryKeys';
+import { QUERY_KEYS } from '@/lib/queryKeys';
 import { createSerialQueue } from '@/lib/serialQueue';
 import { releaseTemporaryFile } from '@/lib/temporaryFiles';
 import { useServices } from '@/services';
@@ -18,7 +18,7 @@ const enqueueRendering = createSerialQueue();
 export function useTemporaryImage(request: ImageRequest, maxSide: number) {
   const services = useServices();
   return useQuery({
-    queryKey: queryKeys.temporaryImage([...request.identity, maxSide]),
+    queryKey: QUERY_KEYS.temporaryImage([...request.identity, maxSide]),
     queryFn: ({ signal }) =>
       enqueueRendering(async () => {
         // The signal aborts when the row scrolls away while it is still queued.

@@ -1,7 +1,7 @@
 import type { NamingDefaults } from '@/preferences/types';
 
 import type { DirectoryListing, PlannedName, RenameBlock } from '../types';
-import { raiseCounter, type CounterBlock } from './blocks/counter';
+import { incrementCounter, type CounterBlock } from './blocks/counter';
 import { escapeRegExp } from './escapeRegExp';
 import { getComparisonKey } from './fileNames';
 import { appendCounter, replaceBlock } from './rules';
@@ -45,7 +45,7 @@ function findHighestValue(nameLines: string, patterns: string[]): number {
   return highestValue;
 }
 
-/** Raises the last counter past the highest matching number in the directory. */
+/** Increments the last counter past the highest matching number in the directory. */
 function continueNumbering(
   blocks: RenameBlock[],
   { planNames, listing }: ConflictContext,
@@ -57,7 +57,7 @@ function continueNumbering(
   const getSequenceKey = (item: PlannedName) =>
     counter.restartsPerGroup ? item.groupKey : '';
 
-  let raisedCounter = counter;
+  let incrementedCounter = counter;
   for (const sequenceKey of new Set(items.map(getSequenceKey))) {
     const names = items
       .filter((item) => getSequenceKey(item) === sequenceKey)
@@ -69,9 +69,13 @@ function continueNumbering(
     const increment =
       highestValue + counter.counterStep - Number(names[0].counterText);
     if (increment > 0)
-      raisedCounter = raiseCounter(raisedCounter, sequenceKey, increment);
+      incrementedCounter = incrementCounter(
+        incrementedCounter,
+        sequenceKey,
+        increment,
+      );
   }
-  return replaceBlock(blocks, raisedCounter);
+  return replaceBlock(blocks, incrementedCounter);
 }
 
 function getContinuationLabel(

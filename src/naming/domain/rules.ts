@@ -83,10 +83,11 @@ export function advanceBlocks(
   );
 }
 
-/** Rules are stored rewound, so that an unrelated job starts from the top. */
-export function rewindBlocks(blocks: RenameBlock[]): RenameBlock[] {
+/** Rules are stored without offsets, which belong to one series of batches. */
+export function resetBlockOffsets(blocks: RenameBlock[]): RenameBlock[] {
   return blocks.map(
-    (block) => getBlockDefinition(block.type).rewindBlock?.(block) ?? block,
+    (block) =>
+      getBlockDefinition(block.type).resetBlockOffset?.(block) ?? block,
   );
 }
 

@@ -43,7 +43,9 @@ export function useOcrJob(scanPages: ScanPage[]) {
     runTask('Reading text', async (context) => {
       const outcome = await recognizeSources(pendingJob.sources, context);
       setJob({ ...pendingJob, outcome });
-      const fileCount = outcome.results.length;
+      const fileCount = outcome.results.filter(
+        (result) => result.text !== '',
+      ).length;
       if (fileCount > 0)
         recordJob({
           tool: 'ocr',
@@ -57,7 +59,8 @@ export function useOcrJob(scanPages: ScanPage[]) {
     [],
     SINGLE_IMAGE_LIMITS,
     ({ images, rejections }) => {
-      const title = images[0]?.originalName ?? rejections[0].name;
+      const title = images[0]?.originalName ?? rejections[0]?.name;
+      if (title === undefined) return;
       const pickedJob: OcrJob = {
         title,
         outputName: splitFileName(title).stem,

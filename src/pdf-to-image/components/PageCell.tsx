@@ -41,7 +41,7 @@ export const PageCell = memo(function PageCell({
         </View>
         <View className="flex-row items-center justify-center gap-1">
           <CheckMark isChecked={isSelected} />
-          <AppText variant="captionStrong">{page}</AppText>
+          <AppText variant="smallEmphasis">{page}</AppText>
         </View>
       </View>
     </Pressable>

@@ -57,6 +57,7 @@ export async function loadSourcePdf(
   try {
     const catalog = await parseDocument(bytes, signal);
     const pages = await listPages(catalog, signal);
+    // Throws when a page refers to a missing content stream.
     pages.forEach(listContentStreams);
     const namedDestinations = await readNamedDestinations(catalog, signal);
     return { name, pageCount: pages.length, catalog, pages, namedDestinations };

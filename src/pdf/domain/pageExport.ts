@@ -1,6 +1,7 @@
 import { PREVIEW_QUALITY } from '@/imaging/domain/photoRequest';
 import type { ImageRequest } from '@/imaging/types';
 import { UserFacingError } from '@/lib/errors';
+import { POINTS_PER_INCH } from '@/services/pdfRenderer';
 import type {
   ImageEncoding,
   ImageFile,
@@ -11,7 +12,6 @@ import type {
 export const DPI_RANGE = { min: 72, max: 300 };
 export const QUALITY_RANGE = { min: 10, max: 100 };
 
-const POINTS_PER_INCH = 72;
 // A bitmap of 144 MB, which is an A2 sheet at 300 dpi.
 const MAX_PIXEL_COUNT = 36_000_000;
 const MAX_SIDE_PIXELS = 16_000;

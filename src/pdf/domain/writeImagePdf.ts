@@ -1,13 +1,14 @@
 import type { ImageServices } from '@/imaging/types';
 import { getErrorMessage, UserFacingError } from '@/lib/errors';
+import { releaseTemporaryFile } from '@/lib/temporaryFiles';
 import { throwIfCancelled } from '@/tasks/domain/cancellation';
-import { passCheckpoint } from '@/tasks/domain/checkpoint';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 import type { TaskContext } from '@/tasks/types';
 
 import type { PageSetup, PdfImage } from '../types';
 import { type ImagePage, loadImagePage } from './images/loadImagePage';
 import { writeImagePage } from './images/writeImagePage';
-import type { RecognizeText } from './text-layer/createTextOperators';
+import type { PageText } from './text-layer/createTextOperators';
 import { getSearchWarnings } from './text-layer/getSearchWarnings';
 import { InvisibleFont } from './text-layer/InvisibleFont';
 import type { PdfWriter } from './writing/PdfWriter';
@@ -22,7 +23,7 @@ export interface ImagePdfRequest {
   /** Resolves to a temporary JPEG to use in place of `images[index].uri`. */
   prepareImage?: (index: number) => Promise<string>;
   /** Adds an invisible text layer to each page. */
-  recognizeText?: RecognizeText;
+  recognizeText?: (uri: string, index: number) => Promise<PageText>;
 }
 
 export interface ImagePdfResult {
@@ -39,12 +40,18 @@ async function loadPage(
   signal: AbortSignal,
 ): Promise<ImagePage> {
   const { uri, rotation } = images[index];
-  const options = { services, quality, signal, recognizeText };
+  const options = {
+    services,
+    quality,
+    signal,
+    recognizeText:
+      recognizeText && ((imageUri: string) => recognizeText(imageUri, index)),
+  };
   const preparedUri = await prepareImage?.(index);
   try {
     return await loadImagePage(preparedUri ?? uri, rotation, options);
   } finally {
-    if (preparedUri) await services.appFiles.deleteTemporaryFile(preparedUri);
+    if (preparedUri) await releaseTemporaryFile(services.appFiles, preparedUri);
   }
 }
 
@@ -71,7 +78,7 @@ export async function writeImagePdf(
     const font = new InvisibleFont(writer);
     for (const [index, { name }] of images.entries()) {
       reportPageProgress(context, index, images.length);
-      await passCheckpoint(signal);
+      await yieldAndCheckCancellation(signal);
       let page: ImagePage;
       try {
         page = await loadPage(services, request, index, signal);

@@ -2,7 +2,7 @@ import { type PDFDict, PDFName } from 'pdf-lib/cjs';
 
 import type { Rotation } from '@/imaging/types';
 import type { AppFiles } from '@/services/types';
-import { passCheckpoint } from '@/tasks/domain/checkpoint';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 import type { TaskContext } from '@/tasks/types';
 
 import { copyPage } from './copying/copyPage';
@@ -77,7 +77,7 @@ export async function writePagesPdf(
 
     for (const { copier, dict, rotation, ref } of copies) {
       reportPageProgress(context, writer.pageCount, pages.length);
-      await passCheckpoint(signal);
+      await yieldAndCheckCancellation(signal);
       await writer.writePage(await copyPage(copier, dict, rotation), ref);
       await copier.writePendingObjects();
     }

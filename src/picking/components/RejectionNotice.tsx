@@ -20,13 +20,13 @@ export function RejectionNotice({ rejections }: Props) {
     >
       {reasons.map((reason) => (
         <View key={reason} className="pt-1">
-          <AppText variant="captionStrong" numberOfLines={6}>
+          <AppText variant="smallEmphasis" numberOfLines={6}>
             {rejections
               .filter((rejection) => rejection.reason === reason)
               .map((rejection) => rejection.name)
               .join(', ')}
           </AppText>
-          <AppText variant="caption" tone="danger">
+          <AppText variant="small" tone="danger">
             {reason}
           </AppText>
         </View>

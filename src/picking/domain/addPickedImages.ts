@@ -48,7 +48,9 @@ function addImage(
   );
   if (replacedImage) {
     return images.map((existing) =>
-      existing === replacedImage ? { ...image, id: existing.id } : existing,
+      existing === replacedImage
+        ? { ...existing, ...image, id: existing.id }
+        : existing,
     );
   }
   if (images.some((existing) => existing.uri === image.uri)) {

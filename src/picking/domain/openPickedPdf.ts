@@ -7,7 +7,7 @@ import type { PickedFile, Services } from '@/services/types';
 
 import type { SelectedPdf } from '../types';
 import { measureFileWithinLimit } from './fileSize';
-import { verifyPdfEnvelope } from './verifyPdfEnvelope';
+import { verifyPdfHeaderAndTrailer } from './verifyPdfHeaderAndTrailer';
 
 export type PdfServices = Pick<
   Services,
@@ -36,7 +36,7 @@ export async function openPickedPdf(
     limit.maxBytes,
     limit.message,
   );
-  await verifyPdfEnvelope(sourceReader, file.uri, sizeBytes);
+  await verifyPdfHeaderAndTrailer(sourceReader, file.uri, sizeBytes);
 
   const uri = await appFiles.copyFile(file.uri, createTemporaryPath('pdf'));
   const result = await pdfRenderer.openDocument(uri).catch(() => null);

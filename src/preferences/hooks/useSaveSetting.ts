@@ -1,5 +1,5 @@
 import { useStoreMutation } from '@/components';
-import { queryKeys } from '@/lib/queryKeys';
+import { QUERY_KEYS } from '@/lib/queryKeys';
 
 import { writeSetting } from '../domain/settings';
 import type { Setting } from '../types';
@@ -7,6 +7,6 @@ import type { Setting } from '../types';
 export function useSaveSetting<Value>(setting: Setting<Value>) {
   return useStoreMutation(
     (store, value: Value) => writeSetting(store, setting, value),
-    queryKeys.settings,
+    QUERY_KEYS.settings,
   ).mutate;
 }

@@ -1,7 +1,7 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { queryKeys } from '@/lib/queryKeys';
+import { QUERY_KEYS } from '@/lib/queryKeys';
 import { useServices, type KeyValueStore } from '@/services';
 
 import { parseSetting, readStoredSettings } from '../domain/settings';
@@ -9,7 +9,7 @@ import type { Setting } from '../types';
 
 function getSettingsOptions(store: KeyValueStore) {
   return queryOptions({
-    queryKey: queryKeys.settings,
+    queryKey: QUERY_KEYS.settings,
     queryFn: () => readStoredSettings(store),
   });
 }

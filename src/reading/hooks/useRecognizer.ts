@@ -5,11 +5,11 @@ import {
   renderScanOutput,
 } from '@/imaging/domain/scanPageRequest';
 import type { ScanPage } from '@/imaging/types';
-import { queryKeys } from '@/lib/queryKeys';
+import { QUERY_KEYS } from '@/lib/queryKeys';
 import { releaseTemporaryFile } from '@/lib/temporaryFiles';
 import { useServices } from '@/services';
 
-import { recognizeImage } from '../domain/ocr/recognizeImage';
+import { recognizeImage } from '../domain/text-recognition/recognizeImage';
 import type { RecognizedPage } from '../types';
 
 export function useRecognizer() {
@@ -31,7 +31,7 @@ export function useRecognizer() {
      */
     recognizeScanPage: (page: ScanPage, renderedUri?: string) =>
       queryClient.fetchQuery({
-        queryKey: queryKeys.recognizedPage(getScanPageIdentity(page)),
+        queryKey: QUERY_KEYS.recognizedPage(getScanPageIdentity(page)),
         queryFn: () =>
           renderedUri
             ? recognizeImage(services, renderedUri)

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { IconButton } from '@/components';
 import { formatByteSize, formatCount } from '@/lib/format';
 import { sumSizeBytes } from '@/picking';
-import { NamePreviewScreen } from '@/rule-editor';
+import { getHistoryLabel, NamePreviewScreen } from '@/rule-editor';
 import { useJobRunner, type JobDestination } from '@/saving';
 
 import { createRenameJob, planCopies } from '../domain/renameJob';
@@ -20,14 +20,14 @@ interface Props {
 
 export function RenamePreviewScreen({ onBack, onResult }: Props) {
   const [state, dispatch] = useRenameState();
-  const { editor, reader } = useRenameRule();
+  const { editor, fieldRecognizer } = useRenameRule();
   const startJob = useJobRunner();
   const [isSortOpen, setIsSortOpen] = useState(false);
   const images = getUnsavedImages(state);
 
   async function runRenameJob(items: BatchItem[], destination: JobDestination) {
     const job = createRenameJob(items, editor.rule, destination);
-    const summary = `Renamed to ${items[0].newName}`;
+    const summary = `Renamed to ${getHistoryLabel(editor.rule.blocks, items[0].newName)}`;
     dispatch({ type: 'started', job });
     const result = await startJob(
       {
@@ -64,7 +64,7 @@ export function RenamePreviewScreen({ onBack, onResult }: Props) {
         )
       }
       blocks={editor.rule.blocks}
-      reader={reader}
+      fieldRecognizer={fieldRecognizer}
       directorySettingKey="renameDirectory"
       saveLabel="Save copies"
       onChangeBlocks={editor.setBlocks}

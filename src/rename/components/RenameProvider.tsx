@@ -5,7 +5,7 @@ import { useImageRelease } from '@/picking';
 import { useRecognizer } from '@/reading';
 import {
   createDraftSetting,
-  usePageReader,
+  usePageFields,
   useRuleEditor,
 } from '@/rule-editor';
 
@@ -44,13 +44,13 @@ export function RenameProvider({ historyId, children }: Props) {
     [state.images, state.savedIds],
   );
   const { recognizePhoto } = useRecognizer();
-  const reader = usePageReader(sources, editor.rule.blocks, (source) =>
+  const fieldRecognizer = usePageFields(sources, editor.rule.blocks, (source) =>
     recognizePhoto(source.uri),
   );
 
   return (
     <RenameStateContext value={stateValue}>
-      <RenameRuleContext value={{ editor, reader }}>
+      <RenameRuleContext value={{ editor, fieldRecognizer }}>
         {children}
       </RenameRuleContext>
     </RenameStateContext>

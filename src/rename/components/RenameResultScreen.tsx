@@ -17,7 +17,7 @@ export function RenameResultScreen({
   onDone,
 }: Props) {
   const [{ job, result }, dispatch] = useRenameState();
-  const { editor, reader } = useRenameRule();
+  const { editor, fieldRecognizer } = useRenameRule();
   const refreshListings = useListingRefresh();
   const hasUnsavedItems = job.items.some((item) => item.status !== 'saved');
   const isShared = job.destinationUri === null;
@@ -30,7 +30,9 @@ export function RenameResultScreen({
 
   function startNextBatch() {
     const { blocks } = editor.rule;
-    editor.setBlocks(advanceBlocks(blocks, buildNames(blocks, reader.sources)));
+    editor.setBlocks(
+      advanceBlocks(blocks, buildNames(blocks, fieldRecognizer.sources)),
+    );
     dispatch({ type: 'cleared' });
     onOpenSelection();
   }

@@ -12,7 +12,7 @@ interface Props {
 
 export function RenameRuleScreen({ onBack, onPreview }: Props) {
   const [state, dispatch] = useRenameState();
-  const { editor, reader } = useRenameRule();
+  const { editor, fieldRecognizer } = useRenameRule();
 
   function openPreview() {
     dispatch({ type: 'previewed' });
@@ -23,7 +23,7 @@ export function RenameRuleScreen({ onBack, onPreview }: Props) {
     <RuleBuilderScreen
       subtitle={`Step 2 of 3 · ${formatCount(getUnsavedImages(state).length, 'photo')}`}
       editor={editor}
-      reader={reader}
+      fieldRecognizer={fieldRecognizer}
       notices={<HiddenNamesNotice />}
       onBack={onBack}
       onPreview={openPreview}

@@ -14,7 +14,7 @@ export function createRenameJob(
   return {
     id: createId(),
     items,
-    presetSnapshot: createPreset(items[0].newName, rule),
+    presetSnapshot: createPreset('', rule),
     destinationUri:
       destination.kind === 'directory' ? destination.directory.uri : null,
     state: 'saving',

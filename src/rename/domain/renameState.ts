@@ -63,6 +63,9 @@ export function reduceRenameState(
         job: { ...state.job, state: 'draft' },
       };
     case 'removed':
+      // During a retry, the image keeps its position so that no number shifts.
+      if (state.savedIds.length > 0)
+        return { ...state, savedIds: [...state.savedIds, action.imageId] };
       return {
         ...state,
         images: state.images.filter((image) => image.id !== action.imageId),

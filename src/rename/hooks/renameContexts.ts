@@ -2,7 +2,7 @@ import { createContext, type Dispatch } from 'react';
 
 import { useRequiredContext } from '@/lib/useRequiredContext';
 import type { SelectedImage } from '@/picking';
-import type { PageReader, PreviewSource, RuleEditor } from '@/rule-editor';
+import type { FieldRecognizer, PreviewSource, RuleEditor } from '@/rule-editor';
 
 import type { RenameAction } from '../domain/renameState';
 import type { RenameState } from '../types';
@@ -14,7 +14,7 @@ export const RenameStateContext = createContext<
 
 export const RenameRuleContext = createContext<{
   editor: RuleEditor;
-  reader: PageReader<SelectedImage & PreviewSource>;
+  fieldRecognizer: FieldRecognizer<SelectedImage & PreviewSource>;
 } | null>(null);
 
 export function useRenameState() {

@@ -9,11 +9,11 @@ interface Props {
 
 export function ColoredName({ item }: Props) {
   return (
-    <AppText variant="label" tone="faint" testID="new-name">
+    <AppText variant="emphasis" tone="faint" testID="new-name">
       {item.parts.map((part) => (
         <AppText
           key={part.blockId}
-          variant="label"
+          variant="emphasis"
           tone={getBlockAppearance(part.blockType).tone}
         >
           {part.text}

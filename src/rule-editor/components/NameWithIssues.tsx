@@ -14,12 +14,12 @@ export function NameWithIssues({ item }: Props) {
     <View>
       <ColoredName item={item} />
       {item.error !== null && (
-        <AppText variant="caption" tone="danger">
+        <AppText variant="small" tone="danger">
           {item.error}
         </AppText>
       )}
       {item.warnings.length > 0 && (
-        <AppText variant="caption" tone="accent">
+        <AppText variant="small" tone="accent">
           {item.warnings.join(' · ')}
         </AppText>
       )}

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { createId } from '@/lib/createId';
 import { listRecords, writeRecord } from '@/lib/storedRecords';
 import { getComparisonKey } from '@/naming/domain/fileNames';
-import { rewindBlocks } from '@/naming/domain/rules';
+import { resetBlockOffsets } from '@/naming/domain/rules';
 import { ruleSchema } from '@/naming/domain/ruleSchema';
 import type { RenamePreset, RenameRule } from '@/naming/types';
 import type { KeyValueStore } from '@/services/types';
@@ -46,7 +46,7 @@ export function createPreset(name: string, rule: RenameRule): RenamePreset {
     id: createId(),
     name,
     mode: rule.mode,
-    blocks: rewindBlocks(rule.blocks),
+    blocks: resetBlockOffsets(rule.blocks),
     createdAt: now,
     updatedAt: now,
   };

@@ -1,8 +1,8 @@
 import { useStoreMutation } from '@/components';
-import { queryKeys } from '@/lib/queryKeys';
+import { QUERY_KEYS } from '@/lib/queryKeys';
 
 import { deletePreset } from '../domain/presetStore';
 
 export function useDeletePreset() {
-  return useStoreMutation(deletePreset, queryKeys.presets).mutate;
+  return useStoreMutation(deletePreset, QUERY_KEYS.presets).mutate;
 }

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { queryKeys } from '@/lib/queryKeys';
+import { QUERY_KEYS } from '@/lib/queryKeys';
 import type { RenamePreset } from '@/naming/types';
 import { useServices } from '@/services';
 
@@ -10,7 +10,7 @@ import { listPresets } from '../domain/presetStore';
 export function usePresets(): RenamePreset[] | undefined {
   const { store } = useServices();
   return useQuery({
-    queryKey: queryKeys.presets,
+    queryKey: QUERY_KEYS.presets,
     queryFn: () => listPresets(store),
   }).data;
 }

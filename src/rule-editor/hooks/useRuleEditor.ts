@@ -10,10 +10,10 @@ import {
 } from '@/preferences';
 
 import {
-  createRememberedDraft,
+  createPersistedDraft,
   restoreDraft,
-  type RememberedDraft,
-} from '../domain/rememberedDraft';
+  type PersistedDraft,
+} from '../domain/persistedDraft';
 import { applyRule, createDraft, getActiveRule } from '../domain/ruleDraft';
 import type { RuleEditor } from '../types';
 
@@ -21,7 +21,7 @@ const SAVE_DEBOUNCE_MS = 400;
 
 interface Options {
   /** Where the rule is remembered between jobs. */
-  setting: Setting<RememberedDraft | null>;
+  setting: Setting<PersistedDraft | null>;
   defaultPrefix: string;
   initialRule?: RenameRule;
 }
@@ -32,11 +32,11 @@ export function useRuleEditor({
   initialRule,
 }: Options): RuleEditor {
   const defaults = useNamingDefaults();
-  const rememberedDraft = useSetting(setting);
+  const persistedDraft = useSetting(setting);
   const saveSetting = useSaveSetting(setting);
   const [draft, setDraft] = useState(() => {
-    const baseDraft = rememberedDraft
-      ? restoreDraft(rememberedDraft, defaults)
+    const baseDraft = persistedDraft
+      ? restoreDraft(persistedDraft, defaults)
       : createDraft(defaultPrefix, defaults);
     return initialRule ? applyRule(baseDraft, initialRule) : baseDraft;
   });
@@ -45,7 +45,7 @@ export function useRuleEditor({
   const saveDraft = useEffectEvent(() => {
     if (draft === savedDraft) return;
     setSavedDraft(draft);
-    saveSetting(createRememberedDraft(draft, defaults));
+    saveSetting(createPersistedDraft(draft, defaults));
   });
   useEffect(() => {
     const timer = setTimeout(() => saveDraft(), SAVE_DEBOUNCE_MS);

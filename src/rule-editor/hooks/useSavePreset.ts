@@ -1,8 +1,8 @@
 import { useStoreMutation } from '@/components';
-import { queryKeys } from '@/lib/queryKeys';
+import { QUERY_KEYS } from '@/lib/queryKeys';
 
 import { savePreset } from '../domain/presetStore';
 
 export function useSavePreset() {
-  return useStoreMutation(savePreset, queryKeys.presets).mutate;
+  return useStoreMutation(savePreset, QUERY_KEYS.presets).mutate;
 }

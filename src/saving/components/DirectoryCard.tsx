@@ -11,11 +11,11 @@ import { getErrorMessage } from '@/lib/errors';
 import type { OutputDirectoryState } from '../hooks/useOutputDirectory';
 
 interface Props {
-  output: OutputDirectoryState;
+  directoryState: OutputDirectoryState;
 }
 
-export function DirectoryCard({ output }: Props) {
-  const { directory, isListing, listingError, pickDirectory } = output;
+export function DirectoryCard({ directoryState }: Props) {
+  const { directory, isListing, listingError, pickDirectory } = directoryState;
   const runExclusively = useExclusiveAction();
   return (
     <>

@@ -15,17 +15,17 @@ export async function readDirectoryListing(
 }
 
 /** A user-facing message, or null when none of `names` is in `listing`. */
-export function describeTakenNames(
+export function describeNameConflicts(
   names: string[],
   { directoryName, nameKeys }: DirectoryListing,
 ): string | null {
-  const takenNames = names.filter((name) =>
+  const existingNames = names.filter((name) =>
     nameKeys.has(getComparisonKey(name)),
   );
-  if (takenNames.length === 0) return null;
+  if (existingNames.length === 0) return null;
   const subject =
-    takenNames.length === 1
-      ? `${takenNames[0]} already exists`
-      : `${takenNames[0]} and ${formatInteger(takenNames.length - 1)} more already exist`;
+    existingNames.length === 1
+      ? `${existingNames[0]} already exists`
+      : `${existingNames[0]} and ${formatInteger(existingNames.length - 1)} more already exist`;
   return `${subject} in ${directoryName}. Change the name, or choose another folder.`;
 }

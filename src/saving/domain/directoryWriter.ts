@@ -3,7 +3,7 @@ import type { NewFile, OutputDirectory } from '@/services/types';
 
 import type { DestinationWriter, SavingServices } from '../types';
 import { getMimeType } from './mimeTypes';
-import { createNameTakenError, verifyCopySize } from './writeErrors';
+import { createNameConflictError, verifyCopySize } from './writeErrors';
 import { clearJournal, writeJournal } from './writeJournal';
 
 async function copyAndVerify(
@@ -51,20 +51,23 @@ export async function openDirectoryWriter(
       if (sizeBytes === 0)
         throw new UserFacingError('The source file is empty');
       if (await outputStorage.hasEntry(directory.uri, name))
-        throw createNameTakenError();
+        throw createNameConflictError();
       await writeJournal(store, {
         fileName: name,
         directoryName: directory.name,
       });
-      const file = await outputStorage.createFile(
-        directory.uri,
-        name,
-        getMimeType(name),
-      );
-      await copyAndVerify(file, name, sourceUri, sizeBytes).catch((error) =>
-        discardAndThrow(file, name, error),
-      );
+      try {
+        const file = await outputStorage.createFile(
+          directory.uri,
+          name,
+          getMimeType(name),
+        );
+        await copyAndVerify(file, name, sourceUri, sizeBytes).catch((error) =>
+          discardAndThrow(file, name, error),
+        );
+      } finally {
+        await clearJournal(store);
+      }
     },
-    finishJob: () => clearJournal(store),
   };
 }

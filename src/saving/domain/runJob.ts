@@ -18,7 +18,7 @@ import type {
 } from '../types';
 import { openDirectoryWriter } from './directoryWriter';
 import { openShareWriter } from './shareWriter';
-import { createNameTakenError } from './writeErrors';
+import { createNameConflictError } from './writeErrors';
 
 function createUnsavedResult(
   { id, name }: { id: string; name: string },
@@ -36,7 +36,7 @@ async function writeOutputs(
   writer: DestinationWriter,
   { signal, reportProgress }: TaskContext,
 ): Promise<OutputResult[]> {
-  const takenKeys = new Set(writer.existingNames.map(getComparisonKey));
+  const existingKeys = new Set(writer.existingNames.map(getComparisonKey));
 
   async function writeOutput(
     { id, name, produceFile }: PlannedOutput,
@@ -50,7 +50,8 @@ async function writeOutputs(
     reportFileProgress(0);
     if (!isSafeFileName(name))
       throw new Error(`name "${name}" is not a valid file name`);
-    if (takenKeys.has(getComparisonKey(name))) throw createNameTakenError();
+    if (existingKeys.has(getComparisonKey(name)))
+      throw createNameConflictError();
 
     const file = await produceFile({
       signal,
@@ -65,7 +66,7 @@ async function writeOutputs(
       if (file.isTemporary)
         await releaseTemporaryFile(services.appFiles, file.uri);
     }
-    takenKeys.add(getComparisonKey(name));
+    existingKeys.add(getComparisonKey(name));
     const { inputFailures = [], warnings = [] } = file;
     return { id, name, status: 'saved', error: null, inputFailures, warnings };
   }
@@ -88,7 +89,7 @@ async function deliverOutputs(
   signal: AbortSignal,
 ): Promise<OutputResult[]> {
   try {
-    await writer.finishJob(signal);
+    await writer.finishJob?.(signal);
     return results;
   } catch (error) {
     return results.map((result) =>

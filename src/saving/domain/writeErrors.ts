@@ -1,7 +1,7 @@
 import { UserFacingError } from '@/lib/errors';
 import { formatInteger } from '@/lib/format';
 
-export function createNameTakenError(): Error {
+export function createNameConflictError(): Error {
   return new UserFacingError('A file with this name already exists');
 }
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useStoreMutation } from '@/components';
-import { queryKeys } from '@/lib/queryKeys';
+import { QUERY_KEYS } from '@/lib/queryKeys';
 import { useServices } from '@/services';
 
 import { clearJournal, readJournal } from '../domain/writeJournal';
@@ -10,12 +10,12 @@ import { clearJournal, readJournal } from '../domain/writeJournal';
 export function useInterruptedWrite() {
   const { store } = useServices();
   const { data: entry } = useQuery({
-    queryKey: queryKeys.interruptedWrite,
+    queryKey: QUERY_KEYS.interruptedWrite,
     queryFn: () => readJournal(store),
   });
   const { mutate: dismissEntry } = useStoreMutation(
     clearJournal,
-    queryKeys.interruptedWrite,
+    QUERY_KEYS.interruptedWrite,
   );
   return { entry, dismissEntry };
 }

@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { queryKeys } from '@/lib/queryKeys';
+import { QUERY_KEYS } from '@/lib/queryKeys';
 
 /** Returns a function that makes any mounted preview list its directory again. */
 export function useListingRefresh(): () => void {
   const queryClient = useQueryClient();
   return () =>
-    queryClient.invalidateQueries({ queryKey: queryKeys.allDirectoryNames });
+    queryClient.invalidateQueries({ queryKey: QUERY_KEYS.allDirectoryNames });
 }

@@ -5,7 +5,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
-import { queryKeys } from '@/lib/queryKeys';
+import { QUERY_KEYS } from '@/lib/queryKeys';
 import type { DirectoryListing } from '@/naming/types';
 import { readSetting, useSaveSetting } from '@/preferences';
 import {
@@ -24,7 +24,7 @@ function getListingOptions(
   directory: OutputDirectory | null,
 ) {
   return queryOptions({
-    queryKey: queryKeys.directoryNames(directory?.uri),
+    queryKey: QUERY_KEYS.directoryNames(directory?.uri),
     queryFn: directory
       ? () => readDirectoryListing(outputStorage, directory)
       : skipToken,
@@ -42,7 +42,7 @@ export function useOutputDirectory(settingKey: string) {
 
   // Without persistent access, the query cache remembers it for this process.
   const { data: directory = null } = useQuery({
-    queryKey: queryKeys.outputDirectory(settingKey),
+    queryKey: QUERY_KEYS.outputDirectory(settingKey),
     queryFn: () =>
       outputStorage.hasPersistentAccess ? readSetting(store, setting) : null,
     gcTime: Infinity,
@@ -62,7 +62,7 @@ export function useOutputDirectory(settingKey: string) {
     const pickedDirectory = await outputStorage.pickDirectory();
     if (!pickedDirectory) return null;
     queryClient.setQueryData(
-      queryKeys.outputDirectory(settingKey),
+      QUERY_KEYS.outputDirectory(settingKey),
       pickedDirectory,
     );
     if (outputStorage.hasPersistentAccess) saveDirectory(pickedDirectory);

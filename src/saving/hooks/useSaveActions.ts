@@ -3,10 +3,12 @@ import { useState } from 'react';
 import { useExclusiveAction } from '@/components';
 import { getErrorMessage } from '@/lib/errors';
 import { playWarningFeedback } from '@/lib/haptics';
-import { useServices } from '@/services';
+import { useServices, type OutputDirectory } from '@/services';
+import { useTaskRunner } from '@/tasks';
+import { raceWithCancellation } from '@/tasks/domain/cancellation';
 
 import {
-  describeTakenNames,
+  describeNameConflicts,
   readDirectoryListing,
 } from '../domain/directoryListing';
 import { getFinalRunState } from '../domain/jobResults';
@@ -29,6 +31,7 @@ export function useSaveActions({
 }: Options) {
   const { outputStorage } = useServices();
   const startJob = useJobRunner();
+  const runTask = useTaskRunner();
   const runExclusively = useExclusiveAction();
   // Non-null while the DestinationSheet is open.
   const [prompt, setPrompt] = useState<{ error: string | null } | null>(null);
@@ -41,22 +44,33 @@ export function useSaveActions({
     if (result) onResult(result);
   }
 
+  function findDirectoryError(
+    { outputs }: JobPlan,
+    directory: OutputDirectory,
+  ): Promise<string | null> {
+    const names = outputs.map((output) => output.name);
+    return readDirectoryListing(outputStorage, directory).then(
+      (listing) => describeNameConflicts(names, listing),
+      (cause) =>
+        `${directory.name} could not be read: ${getErrorMessage(cause)}`,
+    );
+  }
+
   async function pickDirectoryAndRun() {
     const plan = createPlan();
     const directory = await outputStorage.pickDirectory();
     if (!directory) return;
-    const error = await readDirectoryListing(outputStorage, directory).then(
-      (listing) =>
-        describeTakenNames(
-          plan.outputs.map((output) => output.name),
-          listing,
-        ),
-      (cause) =>
-        `${directory.name} could not be read: ${getErrorMessage(cause)}`,
-    );
-    if (error === null) return runPlan(plan, { kind: 'directory', directory });
+    const check = await runTask('Checking names', async ({ signal }) => ({
+      error: await raceWithCancellation(
+        findDirectoryError(plan, directory),
+        signal,
+      ),
+    }));
+    if (!check) return;
+    if (check.error === null)
+      return runPlan(plan, { kind: 'directory', directory });
     playWarningFeedback();
-    setPrompt({ error });
+    setPrompt(check);
   }
 
   return {

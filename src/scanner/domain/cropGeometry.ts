@@ -60,3 +60,10 @@ export function rotateCorners(corners: Quad, rotation: Rotation): Quad {
 export function invertRotation(rotation: Rotation): Rotation {
   return ((360 - rotation) % 360) as Rotation;
 }
+
+export function isAtGuide(corners: Quad): boolean {
+  return corners.every(
+    ([x, y], index) =>
+      x === GUIDE_CORNERS[index][0] && y === GUIDE_CORNERS[index][1],
+  );
+}

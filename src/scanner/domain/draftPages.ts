@@ -2,7 +2,7 @@ import type { Quad, ScanPage } from '@/imaging/types';
 import { moveItem } from '@/lib/moveItem';
 
 import type { DraftPage } from '../types';
-import { GUIDE_CORNERS, isValidCrop } from './cropGeometry';
+import { isAtGuide, isValidCrop } from './cropGeometry';
 
 export type PageEdits = Partial<
   Pick<ScanPage, 'corners' | 'filter' | 'rotation'>
@@ -46,9 +46,8 @@ export function reduceDraftPages(
     }
     case 'detected': {
       // Detection runs in the background and must not undo the user's drag.
-      const isUntouched =
-        pages.find((page) => page.id === action.pageId)?.corners ===
-        GUIDE_CORNERS;
+      const page = pages.find(({ id }) => id === action.pageId);
+      const isUntouched = page !== undefined && isAtGuide(page.corners);
       return isUntouched && isValidCrop(action.corners)
         ? editPage(pages, action.pageId, { corners: action.corners })
         : pages;

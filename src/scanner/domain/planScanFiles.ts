@@ -25,8 +25,6 @@ function createPdfRequest(
   pages: ScanPage[],
   { pageSize, isSearchable, recognizeScanPage }: ScanExport,
 ): ImagePdfRequest {
-  // The writer recognizes each image directly after it has prepared it.
-  let currentPage = pages[0];
   return {
     images: pages.map((page, index) => ({
       uri: page.imageUri,
@@ -37,11 +35,10 @@ function createPdfRequest(
     // The rendered JPEG is embedded without a second compression.
     quality: 100,
     async prepareImage(index) {
-      currentPage = pages[index];
-      return (await renderScanOutput(services, currentPage)).uri;
+      return (await renderScanOutput(services, pages[index])).uri;
     },
     recognizeText: isSearchable
-      ? (uri) => recognizeScanPage(currentPage, uri)
+      ? (uri, index) => recognizeScanPage(pages[index], uri)
       : undefined,
   };
 }

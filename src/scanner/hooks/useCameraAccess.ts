@@ -1,18 +1,13 @@
 import { useCameraPermissions } from 'expo-camera';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
+
+import { useForegroundEffect } from '@/lib/useForegroundEffect';
 
 /** Asks on mount, and checks again when the user returns from system settings. */
 export function useCameraAccess(): 'pending' | 'granted' | 'denied' {
   const [permission, , refreshPermission] = useCameraPermissions({
     request: true,
   });
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') refreshPermission();
-    });
-    return () => subscription.remove();
-  }, [refreshPermission]);
+  useForegroundEffect(refreshPermission);
 
   if (!permission) return 'pending';
   return permission.granted ? 'granted' : 'denied';

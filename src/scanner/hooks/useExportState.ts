@@ -5,7 +5,7 @@ import { useNamingDefaults } from '@/preferences';
 import { useRecognizer } from '@/reading';
 import {
   createDraftSetting,
-  usePageReader,
+  usePageFields,
   useRuleEditor,
 } from '@/rule-editor';
 import type { JobResult } from '@/saving';
@@ -40,12 +40,15 @@ export function useExportState(pages: DraftPage[]) {
     [options, documents.length, defaults],
   );
   const blocks = naming === 'rule' ? editor.rule.blocks : typedBlocks;
-  const reader = usePageReader(documents, blocks, (source) =>
+  const fieldRecognizer = usePageFields(documents, blocks, (source) =>
     recognizeScanPage(source.pages[0]),
   );
 
   function changeOptions(changes: Partial<ExportOptions>) {
-    setOptions({ ...options, typedSuffixBlocks: null, ...changes });
+    const changesNames =
+      'typedName' in changes || 'format' in changes || 'isSplit' in changes;
+    const typedSuffixBlocks = changesNames ? null : options.typedSuffixBlocks;
+    setOptions({ ...options, typedSuffixBlocks, ...changes });
   }
 
   function changeBlocks(newBlocks: RenameBlock[]) {
@@ -54,9 +57,11 @@ export function useExportState(pages: DraftPage[]) {
   }
 
   function excludeSavedFiles() {
-    const savedIds = result
-      ? filterOutputs(result, 'saved').map((output) => output.id)
-      : [];
+    // Shared files do not count, or a later save could end a draft that needs them.
+    const savedIds =
+      result?.destination.kind === 'directory'
+        ? filterOutputs(result, 'saved').map((output) => output.id)
+        : [];
     setOptions({
       ...options,
       savedPageIds: [...options.savedPageIds, ...savedIds],
@@ -70,7 +75,7 @@ export function useExportState(pages: DraftPage[]) {
     blocks,
     changeBlocks,
     editor,
-    reader,
+    fieldRecognizer,
     result,
     setResult,
   };

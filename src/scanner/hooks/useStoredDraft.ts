@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { queryKeys } from '@/lib/queryKeys';
+import { QUERY_KEYS } from '@/lib/queryKeys';
 import { useServices } from '@/services';
 
 import { loadDraft } from '../domain/draftStore';
@@ -10,7 +10,7 @@ export function useStoredDraft() {
   const services = useServices();
   // Never cached, because it only seeds the reducer each time the tool opens.
   return useQuery({
-    queryKey: queryKeys.scanDraft,
+    queryKey: QUERY_KEYS.scanDraft,
     queryFn: () => loadDraft(services),
     gcTime: 0,
     throwOnError: true,

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { queryKeys } from '@/lib/queryKeys';
+import { QUERY_KEYS } from '@/lib/queryKeys';
 import { useServices } from '@/services';
 
 export function useCacheSize() {
   const { appFiles } = useServices();
   return useQuery({
-    queryKey: queryKeys.cacheSize,
+    queryKey: QUERY_KEYS.cacheSize,
     queryFn: () => appFiles.getCacheSize(),
     gcTime: 0,
   });

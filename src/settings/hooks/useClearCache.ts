@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { useToast } from '@/components';
-import { queryKeys } from '@/lib/queryKeys';
+import { QUERY_KEYS } from '@/lib/queryKeys';
 import { useServices } from '@/services';
 import { useTaskRunner } from '@/tasks';
 
@@ -14,9 +14,9 @@ export function useClearCache() {
   // Only one task runs at a time, so this can never delete a job's files.
   return () =>
     runTask('Clearing cache', async () => {
-      queryClient.removeQueries({ queryKey: queryKeys.temporaryImages });
+      queryClient.removeQueries({ queryKey: QUERY_KEYS.temporaryImages });
       await appFiles.clearCache();
-      await queryClient.invalidateQueries({ queryKey: queryKeys.cacheSize });
+      await queryClient.invalidateQueries({ queryKey: QUERY_KEYS.cacheSize });
       showToast('Cache cleared');
     });
 }

@@ -43,7 +43,7 @@ export function ProgressDialog({ progress, onCancel }: Props) {
           {title}
         </AppText>
         <ProgressBar label={title} fraction={fraction} />
-        <AppText role="status" variant="caption" tone="soft">
+        <AppText role="status" variant="small" tone="soft">
           {isCancelling ? 'Stopping…' : (detail ?? 'Working…')}
         </AppText>
         <ButtonRow>

@@ -11,7 +11,9 @@ let lastYieldTime = 0;
  * Yields once per time slice, then throws if `signal` was aborted. Skia and file
  * calls on a phone are synchronous, so awaiting them never lets a tap through.
  */
-export async function passCheckpoint(signal?: AbortSignal): Promise<void> {
+export async function yieldAndCheckCancellation(
+  signal?: AbortSignal,
+): Promise<void> {
   if (performance.now() - lastYieldTime >= TIME_SLICE_MS) {
     await yieldToEventLoop();
     lastYieldTime = performance.now();

@@ -6,22 +6,22 @@ import { UserFacingError } from '@/lib/errors';
 import { encodeUrlText } from './urlCodec';
 
 const GROUP_LENGTH = 4;
-const STRAY_CHARACTER_PATTERN = /[^A-Za-z\d+/_-]/u;
+const INVALID_CHARACTER_PATTERN = /[^A-Za-z\d+/_-]/u;
 
 function describeCharacter(character: string): string {
   return /\p{C}/u.test(character) ? 'An invisible character' : `“${character}”`;
 }
 
 function validateDigits(digits: string): void {
-  const strayCharacter = STRAY_CHARACTER_PATTERN.exec(digits)?.[0];
-  if (strayCharacter === '=') {
+  const invalidCharacter = INVALID_CHARACTER_PATTERN.exec(digits)?.[0];
+  if (invalidCharacter === '=') {
     throw new UserFacingError(
       '“=” can only appear at the end of Base64, once or twice.',
     );
   }
-  if (strayCharacter) {
+  if (invalidCharacter) {
     throw new UserFacingError(
-      `${describeCharacter(strayCharacter)} is not part of Base64, which uses A–Z, a–z, 0–9, + and /.`,
+      `${describeCharacter(invalidCharacter)} is not part of Base64, which uses A–Z, a–z, 0–9, + and /.`,
     );
   }
   if (digits.length % GROUP_LENGTH === 1) {

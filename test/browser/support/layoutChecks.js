@@ -4,7 +4,7 @@ import { textSizeTokens } from '../../../src/design-system/tokens/textStyles';
 export function doubleTextSize(page) {
   const rules = Object.entries({
     ...textSizeTokens,
-    input: textSizeTokens.body,
+    input: textSizeTokens.paragraph,
   }).map(
     ([name, { fontSize, lineHeight }]) =>
       `.text-${name} { font-size: ${2 * fontSize}px !important; line-height: ${2 * lineHeight}px !important }`,

@@ -2,7 +2,7 @@ import { buildNames } from '@/naming/domain/buildNames';
 import {
   advanceBlocks,
   createBlock,
-  rewindBlocks,
+  resetBlockOffsets,
 } from '@/naming/domain/rules';
 
 import {
@@ -158,13 +158,13 @@ test.each([
   ['counter', { counterStart: 5 }],
   ['counter', { restartsPerGroup: true }],
   ['list', { value: 'front, back', isCycling: true }],
-])('rewinding an advanced %s block with %j restores it', (type, fields) => {
+])('resetting an advanced %s block with %j restores it', (type, fields) => {
   const blocks = [createBlock(type, fields)];
   const advancedBlocks = advanceBlocks(
     blocks,
     buildNames(blocks, createSources(3)),
   );
-  expect(rewindBlocks(advancedBlocks)).toEqual(blocks);
+  expect(resetBlockOffsets(advancedBlocks)).toEqual(blocks);
 });
 
 test('the pixel size is width by height', () => {

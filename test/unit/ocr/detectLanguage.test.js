@@ -1,4 +1,4 @@
-import { detectLanguage } from '@/reading/domain/ocr/detectLanguage';
+import { detectLanguage } from '@/reading/domain/text-recognition/detectLanguage';
 
 test.each([
   [

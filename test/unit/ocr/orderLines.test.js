@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { orderLines } from '@/reading/domain/ocr/orderLines';
+import { orderLines } from '@/reading/domain/text-recognition/orderLines';
 
 const createLine = (text, x, y, width) => ({ text, box: [x, y, width, 20] });
 

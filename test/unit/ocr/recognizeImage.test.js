@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 
 import { writeTemporaryFile } from '@/lib/temporaryFiles';
-import { loadUprightImage } from '@/reading/domain/ocr/loadUprightImage';
-import { recognizeImage } from '@/reading/domain/ocr/recognizeImage';
+import { loadUprightImage } from '@/reading/domain/text-recognition/loadUprightImage';
+import { recognizeImage } from '@/reading/domain/text-recognition/recognizeImage';
 
 import { generateImage } from '../../../bench/text/drawing';
 import { setUpImageServices } from '../scan-rendering/imageHarness';
@@ -29,7 +29,7 @@ async function recognizeInkBounds(uri) {
   return { text: LINE, blocks: [{ text: LINE, box }] };
 }
 
-function recognizeWith(recognize, uri) {
+function recognizeImageWithEngine(recognize, uri) {
   return recognizeImage({ ...services, textRecognizer: { recognize } }, uri);
 }
 
@@ -64,7 +64,7 @@ test.each([
   ['a skew', { skewDegrees: 9 }],
 ])('the engine sees one level, dark line despite %s', async (_, options) => {
   const uri = await generateLineImage(options);
-  expectLineBox(await recognizeWith(recognizeInkBounds, uri));
+  expectLineBox(await recognizeImageWithEngine(recognizeInkBounds, uri));
 });
 
 test('boxes are relative to the image after its EXIF orientation', async () => {
@@ -74,7 +74,7 @@ test('boxes are relative to the image after its EXIF orientation', async () => {
     .webp()
     .toBuffer();
   const uri = await writeTemporaryFile(services.appFiles, 'webp', bytes);
-  const page = await recognizeWith(recognizeInkBounds, uri);
+  const page = await recognizeImageWithEngine(recognizeInkBounds, uri);
   expect(page).toMatchObject(IMAGE_SIZE);
   expectLineBox(page);
 });
@@ -106,7 +106,7 @@ describe('a blank image', () => {
   });
 
   test('gives empty text and leaves no temporary file', async () => {
-    const page = await recognizeWith(
+    const page = await recognizeImageWithEngine(
       async () => ({ text: '', blocks: [] }),
       uri,
     );
@@ -115,7 +115,7 @@ describe('a blank image', () => {
   });
 
   test('leaves no temporary file when the engine fails', async () => {
-    const result = recognizeWith(
+    const result = recognizeImageWithEngine(
       () => Promise.reject(new Error('engine failed')),
       uri,
     );
@@ -130,7 +130,7 @@ test('a file that is not an image is rejected', async () => {
     'png',
     new Uint8Array(64),
   );
-  await expect(recognizeWith(recognizeInkBounds, uri)).rejects.toThrow(
-    'not a JPEG, PNG or WebP',
-  );
+  await expect(
+    recognizeImageWithEngine(recognizeInkBounds, uri),
+  ).rejects.toThrow('not a JPEG, PNG or WebP');
 });

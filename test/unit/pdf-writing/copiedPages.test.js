@@ -16,14 +16,14 @@ const RED_FORM = createStream(
 
 const job = setUpPdfJob();
 
-async function copyAndRead(pages) {
+async function copyAndReadPages(pages) {
   return readPdf((await job.writePages(pages)).bytes);
 }
 
 test('merges pages of several sources in the given order', async () => {
   const letters = await loadSource(createTextPdf(['A', 'B', 'C']));
   const digits = await loadSource(createTextPdf(['1', '2']));
-  const pages = await copyAndRead([
+  const pages = await copyAndReadPages([
     ...selectPages(letters, [3]),
     ...selectPages(digits, [2, 1]),
     ...selectPages(letters, [1, 1]),
@@ -44,7 +44,7 @@ test.each([
       pages: ['/Contents 21 0 R'],
       objects: { 21: createStream('0 50 30 30 re f') },
     });
-    const [page] = await copyAndRead(
+    const [page] = await copyAndReadPages(
       selectPages(await loadSource(input), [1], rotation),
     );
     expect(page).toMatchObject(expectedSize);
@@ -90,7 +90,9 @@ test.each([
         31: createStream('/Red Do', '/Subtype /Form /BBox [0 0 200 100]'),
       },
     });
-    const [page] = await copyAndRead(selectPages(await loadSource(input), [1]));
+    const [page] = await copyAndReadPages(
+      selectPages(await loadSource(input), [1]),
+    );
     expect(page.getPixel(0.5, 0.5)).toEqual([255, 0, 0]);
   },
 );
@@ -111,7 +113,7 @@ test.each(['/OFF [31 0 R]', '/BaseState /OFF /ON [30 0 R]'])(
       },
     });
     const sources = [await loadSource(input), await loadSource(input)];
-    const pages = await copyAndRead(
+    const pages = await copyAndReadPages(
       sources.flatMap((source) => selectPages(source, [1])),
     );
     const levels = pages.map((page) =>

@@ -10,8 +10,8 @@ import {
   HISTORY_ENABLED_SETTING,
   readSetting,
 } from '@/preferences/domain/settings';
+import { createDraftSetting } from '@/rule-editor/domain/persistedDraft';
 import { listPresets } from '@/rule-editor/domain/presetStore';
-import { createDraftSetting } from '@/rule-editor/domain/rememberedDraft';
 import { createDirectorySetting } from '@/saving/domain/directorySetting';
 import { loadDraft } from '@/scanner/domain/draftStore';
 

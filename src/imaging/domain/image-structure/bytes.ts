@@ -14,15 +14,3 @@ export function readLatin1(
 export function hasPrefix(bytes: Uint8Array, prefix: string): boolean {
   return readLatin1(bytes, 0, prefix.length) === prefix;
 }
-
-export function concatBytes(parts: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(
-    parts.reduce((total, part) => total + part.length, 0),
-  );
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
-}

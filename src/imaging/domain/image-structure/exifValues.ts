@@ -1,6 +1,8 @@
 import { load } from 'exifreader';
 
-import { concatBytes, hasPrefix } from './bytes';
+import { joinChunks } from '@/lib/byteChunks';
+
+import { hasPrefix } from './bytes';
 
 /** Required in JPEG. Some writers also put it in PNG and WebP chunks. */
 export const EXIF_IDENTIFIER = 'Exif\0';
@@ -15,8 +17,6 @@ const EXIF_TAG_NAMES = [
   'DateTimeDigitized',
   'SubSecTimeOriginal',
   'SubSecTimeDigitized',
-  'GPSVersionID',
-  'GPSLatitudeRef',
   'GPSLatitude',
   'GPSLongitude',
   'GPSStatus',
@@ -37,7 +37,7 @@ function removeExifPrefix(block: Uint8Array): Uint8Array {
 export function parseExifValues(blocks: Uint8Array[]): ExifValues {
   if (blocks.length === 0) return {};
   try {
-    const { exif } = load(concatBytes(blocks.map(removeExifPrefix)), {
+    const { exif } = load(joinChunks(blocks.map(removeExifPrefix)), {
       expanded: true,
       includeTags: { exif: [...EXIF_TAG_NAMES] },
     });

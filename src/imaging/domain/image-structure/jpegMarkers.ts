@@ -21,3 +21,6 @@ export function isFrameMarker(marker: number): boolean {
 export function isRestartMarker(marker: number): boolean {
   return marker >= 0xd0 && marker <= 0xd7;
 }
+
+export const MARKER_LENGTH = 2;
+export const SEGMENT_HEADER_LENGTH = 4;

@@ -4,6 +4,8 @@ import { EXIF_IDENTIFIER } from './exifValues';
 import { createDamagedError, createTruncatedError } from './imageErrors';
 import { isScanTruncated } from './isScanTruncated';
 import {
+  MARKER_LENGTH,
+  SEGMENT_HEADER_LENGTH,
   APP1,
   END_OF_IMAGE,
   isFrameMarker,
@@ -21,8 +23,6 @@ import type {
   MetadataRange,
 } from './types';
 
-const MARKER_LENGTH = 2;
-const SEGMENT_HEADER_LENGTH = 4;
 const FRAME_HEADER_LENGTH = 10;
 const MAX_COMPONENT_COUNT = 4;
 const XMP_IDENTIFIER = 'http://ns.adobe.com/xap/1.0/\0';

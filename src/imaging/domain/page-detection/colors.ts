@@ -1,5 +1,5 @@
 import { getLinePoint } from './lines';
-import { saturate } from './statistics';
+import { applySoftThreshold } from './statistics';
 import type { Color, FeatureMaps, Line } from './types';
 
 /** Colors are sampled this many pixels from an edge, clear of its blur. */
@@ -64,7 +64,7 @@ function getColorDistance(first: Color, second: Color, gain: number): number {
 export function getSurfaceChange(first: Color, second: Color): number {
   const brightness = (first[1] + second[1]) / 2;
   const threshold = NOISE_DISTANCE + MIN_RELATIVE_CHANGE * brightness;
-  return saturate(getColorDistance(first, second, 1), threshold);
+  return applySoftThreshold(getColorDistance(first, second, 1), threshold);
 }
 
 /** A relative distance that discounts shading, for points that are far apart. */

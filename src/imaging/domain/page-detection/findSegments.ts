@@ -12,7 +12,7 @@ import {
   getOffset,
   type Moments,
 } from './lines';
-import { getMean, selectBest } from './statistics';
+import { getMean, selectTopItems } from './statistics';
 import { traceEdgeChains } from './traceEdgeChains';
 import type { FeatureMaps, Line } from './types';
 import type { Point } from '../../types';
@@ -92,5 +92,5 @@ export function findSegments(maps: FeatureMaps): Segment[] {
   const segments = traceEdgeChains(maps, MIN_POINT_COUNT)
     .flatMap(splitAtBends)
     .map((points) => createSegment(maps, points));
-  return selectBest(segments, MAX_SEGMENT_COUNT, ({ weight }) => weight);
+  return selectTopItems(segments, MAX_SEGMENT_COUNT, ({ weight }) => weight);
 }

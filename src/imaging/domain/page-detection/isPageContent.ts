@@ -16,7 +16,7 @@ const MIN_PAGE_CONTRAST = { default: 0.25, printLike: 0.5, cutOff: 0.7 };
 const MAX_PRINT_BRIGHTNESS_RATIO = 1.02;
 const MAX_PICTURE_BRIGHTNESS_RATIO = 0.88;
 const MIN_DARK_BACKGROUND_RATIO = 1.15;
-const MAX_STRAY_INK_SHARE = 0.2;
+const MAX_NOISE_INK_SHARE = 0.2;
 
 type Evidence = Surroundings & ScoredCandidate;
 
@@ -43,7 +43,7 @@ function isPictureBesideText(evidence: Evidence): boolean {
     evidence.luminance > MIN_LUMINANCE.paper &&
     evidence.uniformity > MIN_UNIFORMITY.paper &&
     evidence.brightnessRatio < MAX_PICTURE_BRIGHTNESS_RATIO &&
-    evidence.cues.inkShareCutOff > MAX_STRAY_INK_SHARE
+    evidence.cues.inkShareCutOff > MAX_NOISE_INK_SHARE
   );
 }
 
@@ -74,7 +74,7 @@ function isScreenshotPanel({
 }: Evidence): boolean {
   const isWholePageOnDarkBackground =
     cues.borderSideCount === 0 &&
-    cues.inkShareCutOff <= MAX_STRAY_INK_SHARE &&
+    cues.inkShareCutOff <= MAX_NOISE_INK_SHARE &&
     brightnessRatio > MIN_DARK_BACKGROUND_RATIO &&
     getLuminance(paperColor) > MIN_LUMINANCE.paper;
   return (

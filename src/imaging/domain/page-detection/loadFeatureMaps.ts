@@ -1,5 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import { releaseTemporaryFile } from '@/lib/temporaryFiles';
+
 import type { ImageServices } from '../../types';
 import { getImageSize } from '../sizes';
 import { GRADIENT_SHADER, THINNING_SHADER } from './edgeShaders';
@@ -8,24 +10,13 @@ import type { FeatureMaps } from './types';
 import { readRgbaPixels } from '../skia/readRgbaPixels';
 import { renderShader } from '../skia/renderShader';
 import { createResizeShader, createRuntimeShader } from '../skia/shaders';
-import { decodeImageFile, renderImage } from '../skia/skiaImages';
+import { decodeImageFile, flattenOnWhite } from '../skia/skiaImages';
 import { runInSkiaScope, type SkiaScope } from '../skia/skiaScope';
-
-export type PageDetectionServices = ImageServices;
 
 /** The pixel distances in this directory assume a copy of about this size. */
 const DETECTION_MAX_SIDE = 480;
 
 const SHADER_SAMPLES_PER_PIXEL = 4;
-
-function flattenOnWhite({ skia, track }: SkiaScope, image: SkImage): SkImage {
-  return track(
-    renderImage(skia, getImageSize(image), (canvas) => {
-      canvas.clear(skia.Color('white'));
-      canvas.drawImage(image, 0, 0);
-    }),
-  );
-}
 
 function applyShader(
   scope: SkiaScope,
@@ -59,7 +50,7 @@ async function renderFeatureMaps(
 
 /** The native part of page detection: every step that touches all pixels. */
 export async function loadFeatureMaps(
-  services: PageDetectionServices,
+  services: ImageServices,
   uri: string,
 ): Promise<FeatureMaps> {
   // JPEG's block artifacts would be as strong as the faintest page edges.
@@ -73,10 +64,10 @@ export async function loadFeatureMaps(
       const image = await decodeImageFile(services, smallCopy.uri);
       return renderFeatureMaps(
         scope,
-        flattenOnWhite(scope, scope.track(image)),
+        flattenOnWhite(scope, scope.trackResource(image)),
       );
     });
   } finally {
-    await services.appFiles.deleteTemporaryFile(smallCopy.uri);
+    await releaseTemporaryFile(services.appFiles, smallCopy.uri);
   }
 }

@@ -17,7 +17,7 @@ import {
 import { sampleAppearance } from './sampleAppearance';
 import { scoreCandidate } from './scoreCandidate';
 import { selectCandidates } from './selectCandidates';
-import { selectBest } from './statistics';
+import { selectTopItems } from './statistics';
 import type { EdgeLine, FeatureMaps, QuadCandidate } from './types';
 import type { Quad } from '../../types';
 
@@ -29,7 +29,7 @@ function getImageBorders(maps: FeatureMaps): EdgeLine[] {
   }));
 }
 
-/** A rejected winner gives null, since the runner-up is usually a part of it. */
+/** Null when the best is rejected, since the second best is usually part of it. */
 function choosePage(
   maps: FeatureMaps,
   candidates: QuadCandidate[],
@@ -38,7 +38,7 @@ function choosePage(
   const scoredCandidates = candidates.map((candidate) =>
     scoreCandidate(maps, sampleAppearance(maps, inkSamples, candidate)),
   );
-  const [best] = selectBest(scoredCandidates, 1, ({ score }) => score);
+  const [best] = selectTopItems(scoredCandidates, 1, ({ score }) => score);
   if (!best || !isPlausiblePage(best) || isPageContent(maps, best)) return null;
   const corners = clampToFractions(startAtTopLeft(best.corners), maps);
   return isConvexClockwise(corners) ? corners : null;

@@ -2,7 +2,7 @@ import { getLuminance, getSurfaceChange, getSurfaceColor } from './colors';
 import { getPaperSimilarity } from './paperColor';
 import { getDepth, getGridPoints, getImageCorners } from './quads';
 import type { SampledCandidate } from './sampleAppearance';
-import { getMean, selectBest } from './statistics';
+import { getMean, selectTopItems } from './statistics';
 import type { FeatureMaps } from './types';
 
 const GRID_SIZE = 16;
@@ -30,9 +30,11 @@ export function measureSurroundings(
   const insideColors = samples.map(({ inside }) => inside);
   const outsideColors = samples.map(({ outside }) => outside);
   const medianIndex = Math.floor(samples.length / 2);
-  const medianColor = selectBest(outsideColors, samples.length, getLuminance)[
-    medianIndex
-  ];
+  const medianColor = selectTopItems(
+    outsideColors,
+    samples.length,
+    getLuminance,
+  )[medianIndex];
   const similarities = getGridPoints(getImageCorners(maps), GRID_SIZE)
     .filter((point) => getDepth(sides, point) < 0)
     .map((point) =>

@@ -1,6 +1,6 @@
 import { getLuminance, getMaterialDistance, getSurfaceColor } from './colors';
 import { getGridPoints, getImageCorners } from './quads';
-import { saturate, selectBest } from './statistics';
+import { applySoftThreshold, selectTopItems } from './statistics';
 import type { Color, FeatureMaps } from './types';
 import type { Quad } from '../../types';
 
@@ -16,7 +16,7 @@ export function estimatePaperColor(maps: FeatureMaps, corners: Quad): Color {
   const colors = getGridPoints(corners, GRID_SIZE).map((point) =>
     getSurfaceColor(maps, ...point),
   );
-  const brightest = selectBest(colors, PAPER_BRIGHTNESS_RANK, getLuminance);
+  const brightest = selectTopItems(colors, PAPER_BRIGHTNESS_RANK, getLuminance);
   return brightest[PAPER_BRIGHTNESS_RANK - 1];
 }
 
@@ -32,6 +32,10 @@ export function estimateCentralPaperColor(maps: FeatureMaps): Color {
 /** From 0 for another material to 1 for the same paper. */
 export function getPaperSimilarity(color: Color, paperColor: Color): number {
   return (
-    1 - saturate(getMaterialDistance(color, paperColor), LIGHTING_TOLERANCE)
+    1 -
+    applySoftThreshold(
+      getMaterialDistance(color, paperColor),
+      LIGHTING_TOLERANCE,
+    )
   );
 }

@@ -72,7 +72,7 @@ export function getCenterDistance(
   return Math.hypot(center[0] / width - 0.5, center[1] / height - 0.5);
 }
 
-function interpolate(start: Point, end: Point, fraction: number): Point {
+function interpolatePoint(start: Point, end: Point, fraction: number): Point {
   return [
     start[0] + (end[0] - start[0]) * fraction,
     start[1] + (end[1] - start[1]) * fraction,
@@ -81,9 +81,9 @@ function interpolate(start: Point, end: Point, fraction: number): Point {
 
 /** Bilinear interpolation. `x` and `y` are fractions of the quad. */
 export function getQuadPoint(corners: Quad, x: number, y: number): Point {
-  return interpolate(
-    interpolate(corners[0], corners[1], x),
-    interpolate(corners[3], corners[2], x),
+  return interpolatePoint(
+    interpolatePoint(corners[0], corners[1], x),
+    interpolatePoint(corners[3], corners[2], x),
     y,
   );
 }

@@ -1,6 +1,6 @@
 import type { BlendMode, SkImage } from '@shopify/react-native-skia';
 
-import { passCheckpoint } from '@/tasks/domain/checkpoint';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 
 import type { Point } from '../../types';
 import { getImageSize, scaleSize } from '../sizes';
@@ -41,22 +41,22 @@ const PASSES = [
  * surface, blending shifted copies is faster than Skia's morphology filters.
  */
 export async function removeDarkStrokes(
-  { skia, track }: SkiaScope,
+  { skia, trackResource }: SkiaScope,
   image: SkImage,
 ): Promise<SkImage> {
-  const paint = track(skia.Paint());
+  const paint = trackResource(skia.Paint());
   paint.setAntiAlias(false);
   let result = image;
   for (const { blendMode, shifts, scale } of PASSES) {
     const source = result;
     paint.setBlendMode(blendMode);
-    result = track(
+    result = trackResource(
       renderImage(skia, scaleSize(getImageSize(source), scale), (canvas) => {
         canvas.scale(scale, scale);
         for (const [x, y] of shifts) canvas.drawImage(source, x, y, paint);
       }),
     );
-    await passCheckpoint();
+    await yieldAndCheckCancellation();
   }
   return result;
 }

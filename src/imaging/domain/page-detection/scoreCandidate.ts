@@ -7,7 +7,7 @@ import type {
   SampledSide,
   SideSample,
 } from './sampleAppearance';
-import { getMean, saturate } from './statistics';
+import { getMean, applySoftThreshold } from './statistics';
 import type { Size } from '../../types';
 
 /**
@@ -39,7 +39,7 @@ export interface ScoredCandidate extends SampledCandidate {
 }
 
 /** About this many ink samples occur by chance, so they prove little. */
-const STRAY_INK_COUNT = 4;
+const NOISE_INK_COUNT = 4;
 
 /** People aim at a page from roughly above, so it is central and rectangular. */
 function measureShapeCues(
@@ -97,10 +97,10 @@ function measureMarginCues({ sides, paperColor }: SampledCandidate) {
 function measureInkCues({ inkCounts }: SampledCandidate) {
   const { inside, outsideOnPaper, total } = inkCounts;
   return {
-    inkPresence: saturate(inside, STRAY_INK_COUNT),
-    inkShareInside: inside / (total + STRAY_INK_COUNT),
+    inkPresence: applySoftThreshold(inside, NOISE_INK_COUNT),
+    inkShareInside: inside / (total + NOISE_INK_COUNT),
     inkShareCutOff:
-      outsideOnPaper / (inside + outsideOnPaper + STRAY_INK_COUNT),
+      outsideOnPaper / (inside + outsideOnPaper + NOISE_INK_COUNT),
   };
 }
 

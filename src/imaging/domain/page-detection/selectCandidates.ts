@@ -6,7 +6,7 @@ import {
   intersectSides,
   isConvexClockwise,
 } from './quads';
-import { selectBest } from './statistics';
+import { selectTopItems } from './statistics';
 import type { QuadCandidate } from './types';
 import type { Size } from '../../types';
 
@@ -34,7 +34,7 @@ export function selectCandidates(
   size: Size,
   outlines: Outline[],
 ): QuadCandidate[] {
-  const candidates = selectBest(
+  const candidates = selectTopItems(
     outlines,
     MAX_OUTLINE_COUNT,
     ({ score }) => score,
@@ -47,7 +47,7 @@ export function selectCandidates(
         getAreaFraction(corners, size) >= MIN_AREA_FRACTION &&
         isConvexClockwise(corners),
     );
-  return selectBest(
+  return selectTopItems(
     candidates,
     MAX_CANDIDATE_COUNT,
     ({ corners, outlineScore }) =>

@@ -5,7 +5,7 @@ export function getMean(values: number[]): number {
 }
 
 /** The `count` items with the highest scores, best first. */
-export function selectBest<Item>(
+export function selectTopItems<Item>(
   items: Item[],
   count: number,
   getScore: (item: Item) => number,
@@ -26,6 +26,6 @@ export function selectBest<Item>(
 }
 
 /** A soft threshold: 0 at 0, 0.5 at `midpoint`, and approaching 1 above it. */
-export function saturate(value: number, midpoint: number): number {
+export function applySoftThreshold(value: number, midpoint: number): number {
   return (value * value) / (value * value + midpoint * midpoint);
 }

@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { passCheckpoint } from '@/tasks/domain/checkpoint';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 
 import { fillEnclosedRegions } from './fillEnclosedRegions';
 import { findLightText } from './findLightText';
@@ -59,12 +59,12 @@ export async function estimatePaper(
   polarityMap: SkImage,
 ): Promise<SkImage> {
   const background = removeText(scope, sample);
-  await passCheckpoint();
+  await yieldAndCheckCancellation();
 
   const regions = erodeImage(scope, background, { side: 3, stride: 3 });
   const surroundings = await fillEnclosedRegions(scope, regions);
   const lightText = findLightText(scope, background, polarityMap);
-  await passCheckpoint();
+  await yieldAndCheckCancellation();
 
   const darkestNearbyRatio = erodeImage(
     scope,

@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { passCheckpoint } from '@/tasks/domain/checkpoint';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 
 import { applySksl } from '../skia/renderShader';
 import type { SkiaScope } from '../skia/skiaScope';
@@ -45,7 +45,7 @@ export async function fillEnclosedRegions(
   let marker = applySksl(scope, getBorderMarkerSksl(image), [image]);
   for (let passIndex = 0; passIndex < PASS_COUNT; passIndex++) {
     marker = applySksl(scope, RECONSTRUCTION_SKSL, [marker, image]);
-    await passCheckpoint();
+    await yieldAndCheckCancellation();
   }
   return marker;
 }

@@ -1,7 +1,7 @@
 import type { SkImage, SkShader } from '@shopify/react-native-skia';
 
 import type { ImageFile, Services } from '@/services/types';
-import { passCheckpoint } from '@/tasks/domain/checkpoint';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 
 import { computePageSize } from './computePageSize';
 import { createWarpShader } from './createWarpShader';
@@ -101,8 +101,10 @@ export function renderScanPage(
   { maxSide, quality }: ScanPageOutput,
 ): Promise<ImageFile> {
   return runInSkiaScope(services.skia, async (scope) => {
-    const photo = scope.track(await decodeImageFile(services, page.imageUri));
-    await passCheckpoint();
+    const photo = scope.trackResource(
+      await decodeImageFile(services, page.imageUri),
+    );
+    await yieldAndCheckCancellation();
     const corners = rotateCornerOrder(page.corners, page.rotation);
     const size = computePageSize(corners, getImageSize(photo), maxSide);
     const createPageShader = PAGE_SHADER_FACTORIES[page.filter];

@@ -1,9 +1,9 @@
 import type { BlendMode, SkImage, SkShader } from '@shopify/react-native-skia';
 
-import { passCheckpoint } from '@/tasks/domain/checkpoint';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 
 import { createResizeShader, createRuntimeShader } from './shaders';
-import { renderImage } from './skiaImages';
+import { createSurface, renderImage } from './skiaImages';
 import type { Size } from '../../types';
 import { getImageSize } from '../sizes';
 import type { SkiaScope } from './skiaScope';
@@ -24,22 +24,19 @@ export async function renderShader(
   { width, height }: Size,
   samplesPerPixel = 1,
 ): Promise<SkImage> {
-  const { skia, track } = scope;
-  const surface = skia.Surface.Make(width, height);
-  if (!surface) {
-    throw new Error(`Surface.Make failed: width=${width}, height=${height}`);
-  }
+  const { skia, trackResource } = scope;
+  const surface = createSurface(skia, { width, height });
   try {
     const canvas = surface.getCanvas();
-    const paint = track(skia.Paint());
+    const paint = trackResource(skia.Paint());
     paint.setShader(shader);
     paint.setBlendMode(BLEND_MODE_SOURCE);
     const bandHeight = Math.ceil(SAMPLES_PER_BAND / samplesPerPixel / width);
     for (let y = 0; y < height; y += bandHeight) {
       canvas.drawRect({ x: 0, y, width, height: bandHeight }, paint);
-      await passCheckpoint();
+      await yieldAndCheckCancellation();
     }
-    return track(surface.makeImageSnapshot());
+    return trackResource(surface.makeImageSnapshot());
   } finally {
     surface.dispose();
   }
@@ -66,9 +63,9 @@ export function applySksl(
   const children = images.map((image) =>
     createResizeShader(scope, image, getImageSize(images[0])),
   );
-  const paint = scope.track(scope.skia.Paint());
+  const paint = scope.trackResource(scope.skia.Paint());
   paint.setShader(createRuntimeShader(scope, sksl, children));
-  return scope.track(
+  return scope.trackResource(
     renderImage(scope.skia, outputSize, (canvas) => canvas.drawPaint(paint)),
   );
 }

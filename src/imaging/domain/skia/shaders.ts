@@ -21,18 +21,18 @@ const MIPMAP_MODE_NEAREST: MipmapMode = 1;
 
 /** `imageToOutput` maps pixels of `image` to the shader's coordinates. */
 export function createImageShader(
-  { skia, track }: SkiaScope,
+  { skia, trackResource }: SkiaScope,
   image: SkImage,
   imageToOutput: Homography,
   edgeMode: EdgeMode = 'clamp',
 ): SkShader {
-  return track(
+  return trackResource(
     image.makeShaderOptions(
       TILE_MODES[edgeMode],
       TILE_MODES[edgeMode],
       FILTER_MODE_LINEAR,
       MIPMAP_MODE_NEAREST,
-      track(skia.Matrix(imageToOutput)),
+      trackResource(skia.Matrix(imageToOutput)),
     ),
   );
 }
@@ -52,12 +52,14 @@ export function createResizeShader(
 
 /** `children` and `uniforms` follow their order of declaration in `sksl`. */
 export function createRuntimeShader(
-  { skia, track }: SkiaScope,
+  { skia, trackResource }: SkiaScope,
   sksl: string,
   children: SkShader[],
   uniforms: number[] = [],
 ): SkShader {
   const effect = skia.RuntimeEffect.Make(sksl);
   if (!effect) throw new Error(`RuntimeEffect.Make failed: sksl=${sksl}`);
-  return track(track(effect).makeShaderWithChildren(uniforms, children));
+  return trackResource(
+    trackResource(effect).makeShaderWithChildren(uniforms, children),
+  );
 }

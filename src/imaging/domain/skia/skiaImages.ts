@@ -2,6 +2,7 @@ import type {
   ImageFormat as SkiaImageFormat,
   SkCanvas,
   SkImage,
+  SkSurface,
 } from '@shopify/react-native-skia';
 
 import { UserFacingError } from '@/lib/errors';
@@ -13,6 +14,8 @@ import type {
   SkiaApi,
 } from '@/services/types';
 
+import { getImageSize } from '../sizes';
+import type { SkiaScope } from './skiaScope';
 import type { Size } from '../../types';
 
 // Values of Skia's ImageFormat enum, whose module cannot be loaded in Node.
@@ -38,16 +41,25 @@ export async function decodeImageFile(
   return image;
 }
 
-/** Draws on a transparent CPU surface. The caller disposes the image. */
-export function renderImage(
+/** A transparent CPU surface, which the caller disposes. */
+export function createSurface(
   skia: SkiaApi,
   { width, height }: Size,
-  drawContent: (canvas: SkCanvas) => void,
-): SkImage {
+): SkSurface {
   const surface = skia.Surface.Make(width, height);
   if (!surface) {
     throw new Error(`Surface.Make failed: width=${width}, height=${height}`);
   }
+  return surface;
+}
+
+/** The caller disposes the image. */
+export function renderImage(
+  skia: SkiaApi,
+  size: Size,
+  drawContent: (canvas: SkCanvas) => void,
+): SkImage {
+  const surface = createSurface(skia, size);
   try {
     drawContent(surface.getCanvas());
     surface.flush();
@@ -65,4 +77,16 @@ export async function writeTemporaryImage(
   const bytes = image.encodeToBytes(SKIA_FORMATS[format], quality);
   const size = { width: image.width(), height: image.height() };
   return { uri: await writeTemporaryFile(appFiles, format, bytes), ...size };
+}
+
+export function flattenOnWhite(
+  { skia, trackResource }: SkiaScope,
+  image: SkImage,
+): SkImage {
+  return trackResource(
+    renderImage(skia, getImageSize(image), (canvas) => {
+      canvas.clear(skia.Color('white'));
+      canvas.drawImage(image, 0, 0);
+    }),
+  );
 }

@@ -8,7 +8,7 @@ interface SkiaResource {
 export interface SkiaScope {
   skia: SkiaApi;
   /** Returns `resource`, which is disposed when the scope ends. */
-  track<Resource extends SkiaResource>(resource: Resource): Resource;
+  trackResource<Resource extends SkiaResource>(resource: Resource): Resource;
 }
 
 export async function runInSkiaScope<Result>(
@@ -19,7 +19,7 @@ export async function runInSkiaScope<Result>(
   try {
     return await work({
       skia,
-      track(resource) {
+      trackResource(resource) {
         resources.push(resource);
         return resource;
       },

@@ -35,7 +35,7 @@ export interface BlockDefinition<Block> {
   /** Returns the block that follows a batch with one group key per file. */
   advanceBlock?(block: Block, groupKeys: string[]): Block;
   /** Undoes every `advanceBlock`. */
-  rewindBlock?(block: Block): Block;
+  resetBlockOffset?(block: Block): Block;
 }
 
 /** Infers `Block` from the schema. */

@@ -15,7 +15,7 @@ const MAX_GROUP_START_COUNT = 200;
 const schema = v.object({
   ...createBaseEntries('counter'),
   restartsPerGroup: v.optional(v.boolean(), false),
-  /** The start that the user typed, once the app has raised `counterStart`. */
+  /** The start that the user typed, once the app has incremented `counterStart`. */
   typedStart: v.optional(createIntegerSchema(COUNTER_START_RANGE)),
   /** Overrides `counterStart` for groups that already have numbers. */
   groupStarts: v.optional(
@@ -34,8 +34,8 @@ function addToStart(start: number, increment: number): number {
   return Math.min(start + increment, COUNTER_START_RANGE.max);
 }
 
-/** Raises the values of the group `groupKey`, or all values without restarts. */
-export function raiseCounter(
+/** Increments the values of the group `groupKey`, or all values without restarts. */
+export function incrementCounter(
   block: CounterBlock,
   groupKey: string,
   increment: number,
@@ -80,11 +80,12 @@ export const counterBlock = defineBlock<CounterBlock>({
       return { text: formatCounter(block, value) };
     };
   },
-  rewindBlock: (block) =>
+  resetBlockOffset: (block) =>
     restartCounter(block, block.typedStart ?? block.counterStart),
   advanceBlock: (block, groupKeys) =>
     groupKeys.reduce(
-      (counter, groupKey) => raiseCounter(counter, groupKey, block.counterStep),
+      (counter, groupKey) =>
+        incrementCounter(counter, groupKey, block.counterStep),
       block,
     ),
 });

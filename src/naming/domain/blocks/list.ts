@@ -54,7 +54,7 @@ export const listBlock = defineBlock({
       return { text: values[index % values.length] };
     };
   },
-  rewindBlock: (block) => ({ ...block, positionOffset: 0 }),
+  resetBlockOffset: (block) => ({ ...block, positionOffset: 0 }),
   advanceBlock: (block, groupKeys) => ({
     ...block,
     positionOffset: block.positionOffset + groupKeys.length,

@@ -9,7 +9,7 @@ import {
 } from 'pdf-lib/cjs';
 
 import { throwIfCancelled } from '@/tasks/domain/cancellation';
-import { passCheckpoint } from '@/tasks/domain/checkpoint';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 
 import { createDamagedPdfError } from '../loadSourcePdf';
 import { isExcluded, type PageSelection } from './pageSelection';
@@ -98,7 +98,7 @@ export class ObjectCopier {
 
   async writePendingObjects(): Promise<void> {
     for (let item = this.pending.pop(); item; item = this.pending.pop()) {
-      await passCheckpoint(this.signal);
+      await yieldAndCheckCancellation(this.signal);
       await this.writer.writeObject(
         await this.copyObject(item.object),
         item.ref,

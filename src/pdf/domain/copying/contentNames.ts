@@ -1,6 +1,6 @@
 import { arrayAsString } from 'pdf-lib/cjs';
 
-import { passCheckpoint } from '@/tasks/domain/checkpoint';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 
 import { findTokenEnd, hasKeywordAt, skipWhitespace } from '../parsing/syntax';
 
@@ -18,7 +18,8 @@ export async function findContentNames(
   const names: ContentNames = new Map();
   let offset = content.indexOf(SLASH);
   for (let nameCount = 0; offset >= 0; nameCount++) {
-    if (nameCount % NAMES_PER_CHECKPOINT === 0) await passCheckpoint(signal);
+    if (nameCount % NAMES_PER_CHECKPOINT === 0)
+      await yieldAndCheckCancellation(signal);
     const end = findTokenEnd(content, offset + 1);
     const name = arrayAsString(content.subarray(offset + 1, end));
     const nextOffset = skipWhitespace(content, end);

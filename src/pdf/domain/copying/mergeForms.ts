@@ -15,9 +15,9 @@ import {
 } from '../parsing/dictEntries';
 
 /** Fields with the same name share one value, so a later source's are renamed. */
-function getUniqueName(name: string, takenNames: Set<string>): string {
+function getUniqueName(name: string, existingNames: Set<string>): string {
   let uniqueName = name;
-  for (let suffix = 2; takenNames.has(uniqueName); suffix++) {
+  for (let suffix = 2; existingNames.has(uniqueName); suffix++) {
     uniqueName = `${name}_${suffix}`;
   }
   return uniqueName;
@@ -26,14 +26,14 @@ function getUniqueName(name: string, takenNames: Set<string>): string {
 function copyRootFields(
   copier: ObjectCopier,
   form: PDFDict | undefined,
-  takenNames: Set<string>,
+  existingNames: Set<string>,
 ): PDFObject[] {
-  const earlierNames = new Set(takenNames);
+  const earlierNames = new Set(existingNames);
   return [...copier.selection.rootFields].map((field) => {
     const title = lookupValue(field, 'T');
     const name = isString(title) ? title.decodeText() : '';
     const uniqueName = getUniqueName(name, earlierNames);
-    if (name) takenNames.add(uniqueName);
+    if (name) existingNames.add(uniqueName);
     // The merged form cannot hold each source's defaults, so its fields do.
     const appearance = lookupValue(field, 'DA') ?? lookupValue(form, 'DA');
     const overrides = field.context.obj({
@@ -56,12 +56,12 @@ export function mergeForms(
 ): PDFDict | undefined {
   const fields: PDFObject[][] = [];
   const fonts = context.obj({});
-  const takenNames = new Set<string>();
+  const existingNames = new Set<string>();
   let needsAppearances = false;
   for (const copier of copiers) {
     if (copier.selection.rootFields.size === 0) continue;
     const form = lookupDict(copier.selection.source.catalog, 'AcroForm');
-    fields.push(copyRootFields(copier, form, takenNames));
+    fields.push(copyRootFields(copier, form, existingNames));
     needsAppearances ||= lookupValue(form, 'NeedAppearances') === PDFBool.True;
     const sourceFonts = lookupDict(lookupDict(form, 'DR'), 'Font');
     for (const [name, font] of sourceFonts?.entries() ?? []) {

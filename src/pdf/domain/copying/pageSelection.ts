@@ -1,6 +1,6 @@
 import { PDFDict, type PDFObject } from 'pdf-lib/cjs';
 
-import { passCheckpoint } from '@/tasks/domain/checkpoint';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 
 import type { SourcePdf } from '../loadSourcePdf';
 import {
@@ -58,7 +58,7 @@ export async function selectPages(
   const hasAllPages = source.pages.every((page) => members.has(page));
   const rootFields = new Set<PDFDict>();
   for (const page of pages) {
-    await passCheckpoint(signal);
+    await yieldAndCheckCancellation(signal);
     for (const annotation of lookupDicts(page, 'Annots')) {
       members.add(annotation);
       if (lookupName(annotation, 'Subtype') !== 'Widget') continue;

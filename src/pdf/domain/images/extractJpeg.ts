@@ -1,3 +1,7 @@
+import {
+  MARKER_LENGTH,
+  SEGMENT_HEADER_LENGTH,
+} from '@/imaging/domain/image-structure/jpegMarkers';
 import type {
   ImageStructure,
   JpegStructure,
@@ -5,12 +9,7 @@ import type {
 import type { ExifOrientation, Size } from '@/imaging/types';
 
 import { hasOnlyScanData } from './hasOnlyScanData';
-import {
-  findAdobePayload,
-  MARKER_LENGTH,
-  SEGMENT_HEADER_LENGTH,
-  stripHeaderMetadata,
-} from './jpegSegments';
+import { findAdobePayload, stripHeaderMetadata } from './jpegSegments';
 import { readIccProfile } from './readIccProfile';
 import { stripScanMetadata } from './stripScanMetadata';
 
@@ -61,10 +60,10 @@ export async function extractJpeg(
   const { width, height, orientation, componentCount, segments } = structure;
   const scanHeader = segments[segments.length - 1];
   const scanOffset = scanHeader.offset + scanHeader.length;
-  const isPlain =
+  const isMetadataFree =
     hasSingleScan(bytes, structure) &&
     (await hasOnlyScanData(bytes, scanOffset, signal));
-  const scanChunks = isPlain
+  const scanChunks = isMetadataFree
     ? [bytes.subarray(scanOffset)]
     : await stripScanMetadata(bytes, scanOffset, signal);
   return {

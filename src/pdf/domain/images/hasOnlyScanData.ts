@@ -1,8 +1,10 @@
-import { END_OF_IMAGE } from '@/imaging/domain/image-structure/jpegMarkers';
-import { passCheckpoint } from '@/tasks/domain/checkpoint';
+import {
+  MARKER_LENGTH,
+  END_OF_IMAGE,
+} from '@/imaging/domain/image-structure/jpegMarkers';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 
 import { findMarkerInRange } from './findMarkerInRange';
-import { MARKER_LENGTH } from './jpegSegments';
 
 const MAX_SEGMENT_LENGTH = MARKER_LENGTH + 0xffff;
 // Enough for a segment that holds all four Huffman tables.
@@ -36,7 +38,7 @@ export async function hasOnlyScanData(
   const words = new Uint16Array(bytes.buffer, alignedOffset, endOffset >> 1);
   let index = scanOffset >> 1;
   for (let probeCount = 0; probeCount < MAX_PROBE_COUNT; probeCount++) {
-    await passCheckpoint(signal);
+    await yieldAndCheckCancellation(signal);
     index = words.indexOf(0, index + 1);
     if (index < 0) return true;
     if (findMarker(index * 2 - LOOKBEHIND_BYTES, index * 2) >= 0) return false;

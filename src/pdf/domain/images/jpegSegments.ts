@@ -2,14 +2,13 @@ import { typedArrayFor } from 'pdf-lib/cjs';
 
 import { hasPrefix } from '@/imaging/domain/image-structure/bytes';
 import {
+  MARKER_LENGTH,
+  SEGMENT_HEADER_LENGTH,
   APP1,
   MARKER_PREFIX,
 } from '@/imaging/domain/image-structure/jpegMarkers';
 import type { JpegSegment } from '@/imaging/domain/image-structure/types';
 import type { ExifOrientation } from '@/imaging/types';
-
-export const MARKER_LENGTH = 2;
-export const SEGMENT_HEADER_LENGTH = 4;
 
 const APP0 = 0xe0;
 const APP14 = 0xee;

@@ -1,8 +1,9 @@
 import type { ExifOrientation, Rotation } from '@/imaging/types';
-import { writeTemporaryFile } from '@/lib/temporaryFiles';
+import { joinChunks } from '@/lib/byteChunks';
+import { releaseTemporaryFile, writeTemporaryFile } from '@/lib/temporaryFiles';
 import type { AppFiles } from '@/services/types';
+import { raceWithCancellation } from '@/tasks/domain/cancellation';
 
-import { joinChunks } from '../byteChunks';
 import type { EmbeddableJpeg } from './extractJpeg';
 import { createOrientationSegment } from './jpegSegments';
 import { type JpegOptions, loadJpeg } from './loadJpeg';
@@ -38,7 +39,7 @@ async function recognizeRotatedJpeg(
   try {
     return await recognizeText(uri);
   } finally {
-    await appFiles.deleteTemporaryFile(uri);
+    await releaseTemporaryFile(appFiles, uri);
   }
 }
 
@@ -56,5 +57,12 @@ export async function loadImagePage(
     rotation === 0
       ? recognizeText(uri)
       : recognizeRotatedJpeg(appFiles, recognizeText, jpeg, orientation);
-  return { jpeg, orientation, text: await recognition.catch(() => null) };
+  return {
+    jpeg,
+    orientation,
+    text: await raceWithCancellation(
+      recognition.catch(() => null),
+      options.signal,
+    ),
+  };
 }

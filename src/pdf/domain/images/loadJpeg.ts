@@ -5,9 +5,10 @@ import type {
   JpegStructure,
 } from '@/imaging/domain/image-structure/types';
 import type { ImageServices } from '@/imaging/types';
+import { countBytes } from '@/lib/byteChunks';
+import { releaseTemporaryFile } from '@/lib/temporaryFiles';
 import { throwIfCancelled } from '@/tasks/domain/cancellation';
 
-import { countBytes } from '../byteChunks';
 import { type EmbeddableJpeg, extractJpeg, isEmbeddable } from './extractJpeg';
 
 export interface JpegOptions {
@@ -47,7 +48,7 @@ async function loadConvertedJpeg(
     }
     return await readJpeg(uri, structure, options);
   } finally {
-    await services.appFiles.deleteTemporaryFile(uri);
+    await releaseTemporaryFile(services.appFiles, uri);
   }
 }
 

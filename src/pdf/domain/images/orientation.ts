@@ -1,5 +1,4 @@
-import { getRotatedSize } from '@/imaging/domain/rotation';
-import type { ExifOrientation, Rotation, Size } from '@/imaging/types';
+import type { ExifOrientation, Rotation } from '@/imaging/types';
 
 import type { Rectangle } from '../pageLayout';
 
@@ -29,13 +28,6 @@ export function rotateOrientation(
     ? MIRRORED_CYCLE
     : UNMIRRORED_CYCLE;
   return cycle[(cycle.indexOf(orientation) + rotation / 90) % cycle.length];
-}
-
-export function getDisplayedSize(
-  storedSize: Size,
-  orientation: ExifOrientation,
-): Size {
-  return getRotatedSize(storedSize, orientation >= 5 ? 90 : 0);
 }
 
 /** The matrix that draws a stored image upright and fills `area`. */

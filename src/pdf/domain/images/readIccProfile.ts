@@ -3,8 +3,8 @@ import {
   readLatin1,
 } from '@/imaging/domain/image-structure/bytes';
 import type { JpegStructure } from '@/imaging/domain/image-structure/types';
+import { countBytes } from '@/lib/byteChunks';
 
-import { countBytes } from '../byteChunks';
 import { findPayloads } from './jpegSegments';
 
 const APP2 = 0xe2;

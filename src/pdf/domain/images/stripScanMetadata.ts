@@ -4,20 +4,18 @@ import {
   createTruncatedError,
 } from '@/imaging/domain/image-structure/imageErrors';
 import {
+  MARKER_LENGTH,
+  SEGMENT_HEADER_LENGTH,
   END_OF_IMAGE,
   HUFFMAN_TABLE,
   MARKER_PREFIX,
   RESTART_INTERVAL,
   START_OF_SCAN,
 } from '@/imaging/domain/image-structure/jpegMarkers';
-import { passCheckpoint } from '@/tasks/domain/checkpoint';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 
 import { findMarkerInRange } from './findMarkerInRange';
-import {
-  isMetadataMarker,
-  MARKER_LENGTH,
-  SEGMENT_HEADER_LENGTH,
-} from './jpegSegments';
+import { isMetadataMarker } from './jpegSegments';
 
 const QUANTIZATION_TABLE = 0xdb;
 const LINE_COUNT = 0xdc;
@@ -36,7 +34,7 @@ async function findMarker(
   signal: AbortSignal,
 ): Promise<number> {
   for (let from = start; from < bytes.length; from += SEARCH_WINDOW_BYTES) {
-    await passCheckpoint(signal);
+    await yieldAndCheckCancellation(signal);
     // Windows overlap by one byte, since a marker can span two of them.
     const range = bytes.subarray(0, from + SEARCH_WINDOW_BYTES + 1);
     const offset = findMarkerInRange(range, from);

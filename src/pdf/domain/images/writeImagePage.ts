@@ -6,11 +6,13 @@ import {
   pushGraphicsState,
 } from 'pdf-lib/cjs';
 
+import { getDisplayedSize } from '@/imaging/domain/rotation';
+
 import type { PageSetup } from '../../types';
 import { computePageLayout } from '../pageLayout';
 import type { EmbeddableJpeg } from './extractJpeg';
 import type { ImagePage } from './loadImagePage';
-import { computeImageMatrix, getDisplayedSize } from './orientation';
+import { computeImageMatrix } from './orientation';
 import {
   createTextOperators,
   TEXT_FONT_NAME,

@@ -1,7 +1,7 @@
 import { decodePDFRawStream, type PDFRawStream } from 'pdf-lib/cjs';
 
 import { BYTES_PER_MEGABYTE } from '@/lib/format';
-import { passCheckpoint } from '@/tasks/domain/checkpoint';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 
 import { lookupDict, lookupDicts, lookupNumber } from './dictEntries';
 
@@ -28,7 +28,7 @@ export async function decodeStream(
     if (decoder.getBytes(CHUNK_BYTES).length < CHUNK_BYTES) {
       return decoder.decode();
     }
-    await passCheckpoint(signal);
+    await yieldAndCheckCancellation(signal);
   }
   throw new Error(`decoded stream exceeds ${MAX_DECODED_BYTES} bytes`);
 }

@@ -1,6 +1,6 @@
 import { PDFArray, PDFDict, PDFName, PDFNull, PDFRawStream } from 'pdf-lib/cjs';
 
-import { passCheckpoint } from '@/tasks/domain/checkpoint';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 
 import { getKeyName, lookupElements, lookupName } from './dictEntries';
 
@@ -41,7 +41,7 @@ export async function listPages(
   const visitedNodes = new Set<PDFDict>();
   const stack = [catalog.lookup(getKeyName('Pages'), PDFDict)];
   for (let node = stack.pop(); node; node = stack.pop()) {
-    await passCheckpoint(signal);
+    await yieldAndCheckCancellation(signal);
     const defaultType = node.has(getKeyName('Kids')) ? 'Pages' : 'Page';
     const type = lookupName(node, 'Type') ?? defaultType;
     if (type === 'Page') {

@@ -1,6 +1,6 @@
 import { PDFArray, PDFDict, PDFName, type PDFObject } from 'pdf-lib/cjs';
 
-import { passCheckpoint } from '@/tasks/domain/checkpoint';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 
 import {
   isString,
@@ -21,7 +21,7 @@ export async function readNamedDestinations(
   const destinations: NamedDestinations = new Map();
   for (const [name, value] of lookupDict(catalog, 'Dests')?.entries() ?? []) {
     destinations.set(name.decodeText(), context.lookup(value));
-    await passCheckpoint(signal);
+    await yieldAndCheckCancellation(signal);
   }
   // Iterating a Set visits the nodes added on the way, each of them once.
   const nodes = new Set([lookupDict(lookupDict(catalog, 'Names'), 'Dests')]);
@@ -33,7 +33,7 @@ export async function readNamedDestinations(
       if (isString(name)) {
         destinations.set(name.decodeText(), context.lookup(pairs[index + 1]));
       }
-      await passCheckpoint(signal);
+      await yieldAndCheckCancellation(signal);
     }
   }
   return destinations;

@@ -6,7 +6,7 @@ import {
   PDFRawStream,
 } from 'pdf-lib/cjs';
 
-import { passCheckpoint } from '@/tasks/domain/checkpoint';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 
 import { decodeStream } from './decodeStream';
 import { isStreamOfType, lookupDict, lookupNumber } from './dictEntries';
@@ -64,12 +64,12 @@ export async function parseDocument(
     if (isStreamOfType(object, 'ObjStm'))
       await expandObjectStream(object, signal);
     else context.assign(ref, object);
-    await passCheckpoint(signal);
+    await yieldAndCheckCancellation(signal);
   }
   for (const { ref, object } of objects) {
     if (object instanceof PDFRawStream && context.lookup(ref) === object) {
       context.assign(ref, trimStream(object));
-      await passCheckpoint(signal);
+      await yieldAndCheckCancellation(signal);
     }
   }
 

@@ -9,7 +9,7 @@ import {
   PDFRawStream,
 } from 'pdf-lib/cjs';
 
-import { passCheckpoint } from '@/tasks/domain/checkpoint';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 
 import {
   findKeyword,
@@ -83,7 +83,7 @@ async function findStreamEnd(
     const range = bytes.subarray(0, rangeEnd);
     const end = findKeyword(range, 'endstream', from);
     if (end < range.length) return end;
-    await passCheckpoint(signal);
+    await yieldAndCheckCancellation(signal);
   }
   throw new Error(`stream has no end: start=${start}`);
 }

@@ -1,6 +1,6 @@
 import { BYTES_PER_MEGABYTE } from '@/lib/format';
 import type { SourceReader } from '@/services/types';
-import { passCheckpoint } from '@/tasks/domain/checkpoint';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 
 const CHUNK_BYTES = 2 * BYTES_PER_MEGABYTE;
 
@@ -13,7 +13,7 @@ export async function readFileInChunks(
 ): Promise<Uint8Array> {
   const bytes = new Uint8Array(sizeBytes);
   for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
-    await passCheckpoint(signal);
+    await yieldAndCheckCancellation(signal);
     const length = Math.min(CHUNK_BYTES, sizeBytes - offset);
     bytes.set(await sourceReader.readRange(uri, offset, length), offset);
   }

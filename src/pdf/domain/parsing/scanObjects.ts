@@ -6,7 +6,7 @@ import {
   PDFRef,
 } from 'pdf-lib/cjs';
 
-import { passCheckpoint } from '@/tasks/domain/checkpoint';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 
 import { MAX_ORGANIZE_OBJECTS } from '../organizeLimits';
 import { isStreamOfType, lookupNumber } from './dictEntries';
@@ -83,7 +83,7 @@ export async function scanObjects(
       if (isStreamOfType(object, 'XRef')) file.trailers.push(object.dict);
       previousEnd = offset = end;
     }
-    await passCheckpoint(signal);
+    await yieldAndCheckCancellation(signal);
     offset = findKeyword(bytes, 'obj', offset);
   }
   if (findKeyword(bytes, '%%EOF', previousEnd) === bytes.length) {

@@ -1,5 +1,5 @@
 import type { FileWriter } from '@/services/types';
-import { passCheckpoint } from '@/tasks/domain/checkpoint';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 
 const BUFFER_BYTES = 64 * 1024;
 const MAX_APPEND_BYTES = 1024 * 1024;
@@ -36,7 +36,7 @@ export class BufferedOutput {
 
   private async appendBlocks(bytes: Uint8Array): Promise<void> {
     for (let start = 0; start < bytes.length; start += MAX_APPEND_BYTES) {
-      await passCheckpoint(this.signal);
+      await yieldAndCheckCancellation(this.signal);
       await this.file.append(bytes.subarray(start, start + MAX_APPEND_BYTES));
     }
   }

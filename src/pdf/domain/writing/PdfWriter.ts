@@ -11,7 +11,8 @@ import {
   typedArrayFor,
 } from 'pdf-lib/cjs';
 
-import { countBytes } from '../byteChunks';
+import { countBytes } from '@/lib/byteChunks';
+
 import type { BufferedOutput } from './BufferedOutput';
 
 /**

@@ -4,6 +4,7 @@ import type {
   ImageStructure,
   MetadataRange,
 } from '@/imaging/domain/image-structure/types';
+import { getDisplayedSize } from '@/imaging/domain/rotation';
 import type { PhotoMetadata } from '@/reading/types';
 import type { SourceReader } from '@/services/types';
 
@@ -11,8 +12,6 @@ import { mergeFields, type CaptureFields } from './captureFields';
 import { getExifFields } from './getExifFields';
 import { parsePngTextFields } from './parsePngTextFields';
 import { parseXmpFields } from './parseXmpFields';
-
-const FIRST_TRANSPOSED_ORIENTATION = 5;
 
 const FIELD_PARSERS = {
   exif: (bytes: Uint8Array) => getExifFields(parseExifValues([bytes])),
@@ -48,14 +47,12 @@ export async function readPhotoMetadata(
   uri: string,
 ): Promise<PhotoMetadata> {
   const structure = await readImageStructure(sourceReader, uri);
-  const { format, width, height, orientation } = structure;
-  const isTransposed = orientation >= FIRST_TRANSPOSED_ORIENTATION;
+  const { format, orientation } = structure;
   const fields = collectFields(structure);
   const timestamp = fields.dateTimeOriginal ?? fields.createDate;
   return {
     format,
-    width: isTransposed ? height : width,
-    height: isTransposed ? width : height,
+    ...getDisplayedSize(structure, orientation),
     orientation,
     dateTaken: timestamp?.dateTime ?? null,
     subSeconds: timestamp?.subSeconds ?? 0,

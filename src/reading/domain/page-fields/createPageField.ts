@@ -19,10 +19,10 @@ export function createPageField(candidates: Candidate[]): PageField {
     if (bestByValue.size === MAX_CANDIDATE_COUNT) break;
   }
   const distinct = [...bestByValue.values()];
-  const [best, runnerUp] = distinct;
+  const [best, secondBest] = distinct;
   if (!best) return { value: null, isConfident: false, candidates: [] };
 
-  const margin = runnerUp ? best.score - runnerUp.score : Infinity;
+  const margin = secondBest ? best.score - secondBest.score : Infinity;
   return {
     value: best.value,
     isConfident: best.isWellSupported && margin >= MIN_CONFIDENT_MARGIN,

@@ -4,20 +4,20 @@ import { Button, ConfirmSheet, IconButton, ScreenLayout } from '@/components';
 
 import type {
   BuilderSheet,
-  PageReader,
+  FieldRecognizer,
   PreviewSource,
   RuleEditor,
 } from '../../types';
 import { LoadPresetSheet } from '../presets/LoadPresetSheet';
 import { SavePresetSheet } from '../presets/SavePresetSheet';
-import { UnreadPagesNotice } from '../UnreadPagesNotice';
+import { UnrecognizedPagesNotice } from '../UnrecognizedPagesNotice';
 import { BlockEditorSheet } from './BlockEditorSheet';
 import { RuleForm } from './RuleForm';
 
 interface Props {
   subtitle: string;
   editor: RuleEditor;
-  reader: PageReader<PreviewSource>;
+  fieldRecognizer: FieldRecognizer<PreviewSource>;
   notices?: ReactNode;
   onBack(): void;
   onPreview(): void;
@@ -26,7 +26,7 @@ interface Props {
 export function RuleBuilderScreen({
   subtitle,
   editor,
-  reader,
+  fieldRecognizer,
   notices,
   onBack,
   onPreview,
@@ -35,7 +35,7 @@ export function RuleBuilderScreen({
   const closeSheet = () => setSheet(null);
 
   async function openPreview() {
-    if (await reader.readPages()) onPreview();
+    if (await fieldRecognizer.recognizePages()) onPreview();
   }
 
   function renderSheet(): ReactNode {
@@ -47,7 +47,7 @@ export function RuleBuilderScreen({
             <BlockEditorSheet
               block={block}
               editor={editor}
-              sources={reader.sources}
+              sources={fieldRecognizer.sources}
               onClose={closeSheet}
             />
           )
@@ -89,15 +89,15 @@ export function RuleBuilderScreen({
     >
       <RuleForm
         editor={editor}
-        sources={reader.sources}
+        sources={fieldRecognizer.sources}
         onOpenSheet={setSheet}
         notices={
           <>
             {notices}
-            {reader.unreadCount > 0 && (
-              <UnreadPagesNotice
-                unreadCount={reader.unreadCount}
-                onRead={reader.readPages}
+            {fieldRecognizer.unrecognizedCount > 0 && (
+              <UnrecognizedPagesNotice
+                unrecognizedCount={fieldRecognizer.unrecognizedCount}
+                onRead={fieldRecognizer.recognizePages}
               />
             )}
           </>

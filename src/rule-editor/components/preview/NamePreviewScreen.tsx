@@ -21,10 +21,12 @@ import {
   useOutputDirectory,
   type JobDestination,
 } from '@/saving';
+import { useTaskRunner } from '@/tasks';
+import { raceWithCancellation } from '@/tasks/domain/cancellation';
 
 import { useNamePlan } from '../../hooks/useNamePlan';
-import type { PageReader, PreviewSource } from '../../types';
-import { UnreadPagesNotice } from '../UnreadPagesNotice';
+import type { FieldRecognizer, PreviewSource } from '../../types';
+import { UnrecognizedPagesNotice } from '../UnrecognizedPagesNotice';
 import { NameProblemNotice } from './NameProblemNotice';
 import { PreviewItemSheet } from './PreviewItemSheet';
 import { PreviewRow } from './PreviewRow';
@@ -34,7 +36,7 @@ type LayoutProps = Omit<ComponentProps<typeof ScreenLayout>, 'footer'>;
 /** `children` stand between the directory card and the names. */
 interface Props<Source extends PreviewSource> extends LayoutProps {
   blocks: RenameBlock[];
-  reader: PageReader<Source>;
+  fieldRecognizer: FieldRecognizer<Source>;
   directorySettingKey: string;
   saveLabel: string;
   onChangeBlocks(blocks: RenameBlock[]): void;
@@ -44,7 +46,7 @@ interface Props<Source extends PreviewSource> extends LayoutProps {
 
 export function NamePreviewScreen<Source extends PreviewSource>({
   blocks,
-  reader,
+  fieldRecognizer,
   directorySettingKey,
   saveLabel,
   onChangeBlocks,
@@ -54,12 +56,13 @@ export function NamePreviewScreen<Source extends PreviewSource>({
   sheet,
   ...headerProps
 }: Props<Source>) {
-  const output = useOutputDirectory(directorySettingKey);
+  const directoryState = useOutputDirectory(directorySettingKey);
   const { items, conflictFix } = useNamePlan(
     blocks,
-    reader.sources,
-    output.listing,
+    fieldRecognizer.sources,
+    directoryState.listing,
   );
+  const runTask = useTaskRunner();
   const runExclusively = useExclusiveAction();
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   const [isConfirmingShare, setIsConfirmingShare] = useState(false);
@@ -71,12 +74,14 @@ export function NamePreviewScreen<Source extends PreviewSource>({
 
   async function saveItems() {
     const directory =
-      output.directory && !output.listingError
-        ? output.directory
-        : await output.pickDirectory();
+      directoryState.directory && !directoryState.listingError
+        ? directoryState.directory
+        : await directoryState.pickDirectory();
     if (!directory) return;
-    // A failed listing or a new conflict reaches the screen through `output`.
-    const listing = await output.refreshListing(directory);
+    // A failed listing or a new conflict reaches the screen through `directoryState`.
+    const listing = await runTask('Checking names', ({ signal }) =>
+      raceWithCancellation(directoryState.refreshListing(directory), signal),
+    );
     if (listing && canSaveNames(markConflicts(items, listing)))
       await onRun(items, { kind: 'directory', directory });
   }
@@ -99,7 +104,7 @@ export function NamePreviewScreen<Source extends PreviewSource>({
         items={items}
         index={openItemIndex}
         fieldNames={getRequiredPageFields(blocks)}
-        onCorrect={reader.correctField}
+        onCorrect={fieldRecognizer.correctField}
         onMove={onMove}
         onClose={() => setOpenItemId(null)}
       />
@@ -142,12 +147,12 @@ export function NamePreviewScreen<Source extends PreviewSource>({
         )}
         header={
           <>
-            <DirectoryCard output={output} />
+            <DirectoryCard directoryState={directoryState} />
             {children}
-            {reader.unreadCount > 0 ? (
-              <UnreadPagesNotice
-                unreadCount={reader.unreadCount}
-                onRead={reader.readPages}
+            {fieldRecognizer.unrecognizedCount > 0 ? (
+              <UnrecognizedPagesNotice
+                unrecognizedCount={fieldRecognizer.unrecognizedCount}
+                onRead={fieldRecognizer.recognizePages}
               />
             ) : (
               <NameProblemNotice

@@ -18,11 +18,11 @@ function describeProblem(items: PlannedName[]): string | null {
   ).length;
   if (duplicateCount > 0)
     return `${duplicateCount} files would get the same name`;
-  const takenCount = items.filter(
+  const existingCount = items.filter(
     (item) => item.conflictScope === 'directory',
   ).length;
-  if (takenCount > 0)
-    return `${formatCount(takenCount, 'name is', 'names are')} already in this folder`;
+  if (existingCount > 0)
+    return `${formatCount(existingCount, 'name is', 'names are')} already in this folder`;
   const invalidCount = items.filter((item) => item.status === 'invalid').length;
   return invalidCount > 0
     ? `${formatCount(invalidCount, 'name')} cannot be used`

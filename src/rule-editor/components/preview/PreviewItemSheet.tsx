@@ -4,7 +4,7 @@ import { Button, ButtonRow, ChipRow, MoveChips, Sheet } from '@/components';
 import { Thumbnail } from '@/imaging';
 import type { NamedItem, PageFieldName } from '@/naming/types';
 
-import type { PageReader, PreviewSource } from '../../types';
+import type { FieldRecognizer, PreviewSource } from '../../types';
 import { NameWithIssues } from '../NameWithIssues';
 import { PageFieldEditor } from './PageFieldEditor';
 
@@ -12,7 +12,7 @@ interface Props {
   items: NamedItem<PreviewSource>[];
   index: number;
   fieldNames: PageFieldName[];
-  onCorrect: PageReader<PreviewSource>['correctField'];
+  onCorrect: FieldRecognizer<PreviewSource>['correctField'];
   onMove?(fromIndex: number, toIndex: number): void;
   onClose(): void;
 }

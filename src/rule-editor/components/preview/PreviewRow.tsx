@@ -41,7 +41,7 @@ export function PreviewRow({ item, controls, onPress }: Props) {
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center gap-1">
             <AppText
-              variant="caption"
+              variant="small"
               tone="faint"
               numberOfLines={2}
               className="w-24 grow"

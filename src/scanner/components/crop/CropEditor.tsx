@@ -36,7 +36,7 @@ export function CropEditor({ page, onChangeCorners }: Props) {
 
   const commitCorners = (movedCorners: Quad) =>
     onChangeCorners(rotateCorners(movedCorners, invertRotation(rotation)));
-  const renderPicture = (frame: Size) => (
+  const renderImage = (frame: Size) => (
     <RotatedThumbnail
       request={createPhotoRequest(page.imageUri, 'jpeg')}
       size="large"
@@ -51,7 +51,7 @@ export function CropEditor({ page, onChangeCorners }: Props) {
       <FittedFrame proportions={getRotatedSize(page.imageSize, rotation)}>
         {(frame) => (
           <>
-            <View testID="crop-picture">{renderPicture(frame)}</View>
+            <View testID="crop-picture">{renderImage(frame)}</View>
             {CORNER_INDEXES.map((index) => (
               <CropEdge
                 key={index}
@@ -74,7 +74,7 @@ export function CropEditor({ page, onChangeCorners }: Props) {
               corners={corners}
               activeIndex={activeIndex}
               frame={frame}
-              renderPicture={renderPicture}
+              renderImage={renderImage}
             />
           </>
         )}

@@ -4,11 +4,7 @@ import { ChoiceCards } from '@/components';
 import { Thumbnail, type ScanFilter, type ScanPage } from '@/imaging';
 import { createScanPageRequest } from '@/imaging/domain/scanPageRequest';
 
-export const FILTER_LABELS: Record<ScanFilter, string> = {
-  original: 'Original',
-  grayscale: 'Grayscale',
-  contrast: 'High contrast',
-};
+import { FILTER_LABELS } from '../../filterLabels';
 
 const FILTERS = Object.keys(FILTER_LABELS) as ScanFilter[];
 

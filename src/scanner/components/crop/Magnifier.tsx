@@ -12,7 +12,7 @@ const ZOOM = 2.5;
 const RADIUS = 48;
 const FINGER_CLEARANCE = 88;
 
-const LENS_STYLE = {
+const MAGNIFIER_STYLE = {
   position: 'absolute',
   pointerEvents: 'none',
   overflow: 'hidden',
@@ -23,7 +23,7 @@ const LENS_STYLE = {
   borderRadius: RADIUS,
   backgroundColor: colorTokens.viewport,
 } as const;
-const PICTURE_STYLE = {
+const IMAGE_STYLE = {
   position: 'absolute',
   left: RADIUS,
   top: RADIUS,
@@ -33,7 +33,7 @@ interface Props {
   corners: SharedValue<Quad>;
   activeIndex: SharedValue<number | null>;
   frame: Size;
-  renderPicture(frame: Size): ReactNode;
+  renderImage(frame: Size): ReactNode;
 }
 
 /** Shows the area that the dragging finger covers. */
@@ -41,9 +41,9 @@ export function Magnifier({
   corners,
   activeIndex,
   frame: { width, height },
-  renderPicture,
+  renderImage,
 }: Props) {
-  const lensStyle = useAnimatedStyle(() => {
+  const magnifierStyle = useAnimatedStyle(() => {
     const [x, y] = corners.get()[activeIndex.get() ?? 0];
     const hasRoomAbove = y * height >= FINGER_CLEARANCE + RADIUS;
     const sideOffset = x < 0.5 ? FINGER_CLEARANCE : -FINGER_CLEARANCE;
@@ -61,7 +61,7 @@ export function Magnifier({
       ],
     };
   });
-  const pictureStyle = useAnimatedStyle(() => {
+  const imageStyle = useAnimatedStyle(() => {
     const [x, y] = corners.get()[activeIndex.get() ?? 0];
     return {
       transform: [
@@ -75,10 +75,10 @@ export function Magnifier({
     <Animated.View
       aria-hidden
       testID="magnifier"
-      style={[LENS_STYLE, lensStyle]}
+      style={[MAGNIFIER_STYLE, magnifierStyle]}
     >
-      <Animated.View style={[PICTURE_STYLE, pictureStyle]}>
-        {renderPicture({ width: width * ZOOM, height: height * ZOOM })}
+      <Animated.View style={[IMAGE_STYLE, imageStyle]}>
+        {renderImage({ width: width * ZOOM, height: height * ZOOM })}
       </Animated.View>
       <View className="absolute inset-0 items-center justify-center rounded-full border-2 border-accent-line">
         <View className="h-2 w-2 rounded-full border border-card bg-danger" />

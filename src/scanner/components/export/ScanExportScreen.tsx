@@ -1,7 +1,7 @@
 import { formatCount } from '@/lib/format';
 import type { NamedItem } from '@/naming/types';
 import { useRecognizer } from '@/reading';
-import { NamePreviewScreen } from '@/rule-editor';
+import { getHistoryLabel, NamePreviewScreen } from '@/rule-editor';
 import { useJobRunner, type JobDestination } from '@/saving';
 import { useServices } from '@/services';
 
@@ -19,7 +19,8 @@ interface Props {
 export function ScanExportScreen({ onBack, onEditRule, onResult }: Props) {
   const services = useServices();
   const { pages } = useScanDraft();
-  const { options, blocks, changeBlocks, reader, setResult } = useScanExport();
+  const { options, blocks, changeBlocks, fieldRecognizer, setResult } =
+    useScanExport();
   const { recognizeScanPage } = useRecognizer();
   const startJob = useJobRunner();
 
@@ -35,7 +36,10 @@ export function ScanExportScreen({ onBack, onEditRule, onResult }: Props) {
     const result = await startJob(
       {
         outputs,
-        history: { tool: 'scanner', summary: `Scanned ${outputs[0].name}` },
+        history: {
+          tool: 'scanner',
+          summary: `Scanned ${getHistoryLabel(blocks, outputs[0].name)}`,
+        },
       },
       destination,
     );
@@ -50,7 +54,7 @@ export function ScanExportScreen({ onBack, onEditRule, onResult }: Props) {
       subtitle={formatCount(pages.length, 'page')}
       onBack={onBack}
       blocks={blocks}
-      reader={reader}
+      fieldRecognizer={fieldRecognizer}
       directorySettingKey="scanDirectory"
       saveLabel="Save to folder"
       onChangeBlocks={changeBlocks}

@@ -8,12 +8,12 @@ interface Props {
 }
 
 export function ScanRuleScreen({ onClose }: Props) {
-  const { editor, reader } = useScanExport();
+  const { editor, fieldRecognizer } = useScanExport();
   return (
     <RuleBuilderScreen
-      subtitle={`Your scan · ${formatCount(reader.sources.length, 'file')}`}
+      subtitle={`Your scan · ${formatCount(fieldRecognizer.sources.length, 'file')}`}
       editor={editor}
-      reader={reader}
+      fieldRecognizer={fieldRecognizer}
       onBack={onClose}
       onPreview={onClose}
     />

@@ -9,7 +9,7 @@ import {
 import { Thumbnail, type ScanPage } from '@/imaging';
 import { createScanPageRequest } from '@/imaging/domain/scanPageRequest';
 
-import { FILTER_LABELS } from '../crop/FilterCards';
+import { FILTER_LABELS } from '../../filterLabels';
 
 interface Props {
   page: ScanPage;

@@ -1,12 +1,12 @@
 import type { TextBlock } from '@/services/types';
 
-import { groupIntoRows } from '../../ocr/groupIntoRows';
+import { groupIntoRows } from '../../text-recognition/groupIntoRows';
 import {
   getCenterY,
   getHeight,
   getLeft,
   getRight,
-} from '../../ocr/lineGeometry';
+} from '../../text-recognition/lineGeometry';
 import { foldText, normalizeText } from '../text/normalizeText';
 import { repairDigits } from '../text/repairDigits';
 import { repairLetters } from '../text/repairLetters';

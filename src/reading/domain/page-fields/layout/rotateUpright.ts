@@ -1,6 +1,10 @@
 import type { TextBlock } from '@/services/types';
 
-import { getHeight, getLeft, getWidth } from '../../ocr/lineGeometry';
+import {
+  getHeight,
+  getLeft,
+  getWidth,
+} from '../../text-recognition/lineGeometry';
 
 function sumBlocks(
   blocks: TextBlock[],

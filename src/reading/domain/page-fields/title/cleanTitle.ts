@@ -30,7 +30,7 @@ const SECONDARY_LABEL_PATTERN =
 const LEADING_NOISE_PATTERN = /^(?:#\d+|\d{5,}|[^\p{L}\d(])+/u;
 
 /** Lowercase scraps of a logo or paper edge beside a name in capitals. */
-const STRAY_FRAGMENT_PATTERN =
+const NOISE_FRAGMENT_PATTERN =
   /^(?:[a-z]{1,2}\W{1,3}){1,3}(?=[A-Z]{3})|(?<=[A-Z]{3}) \W{0,2}[a-z]{1,2}\W{0,2}$/g;
 /** A heading that OCR joined to the name on its right. */
 const LEADING_HEADING_PATTERN = /^(?:tax invoice|official receipt) (?=\D{10})/i;
@@ -72,7 +72,7 @@ export function hasSecondaryLabel(text: string): boolean {
 export function cleanTitle(text: string): string {
   const line = removeDate(text.replace(DATE_FIELD_PATTERN, ''))
     .replace(LEADING_NOISE_PATTERN, '')
-    .replace(STRAY_FRAGMENT_PATTERN, '')
+    .replace(NOISE_FRAGMENT_PATTERN, '')
     .replace(INTRODUCTION_PATTERN, '')
     .replace(LEADING_HEADING_PATTERN, '')
     .replace(SECONDARY_LABEL_PATTERN, '');

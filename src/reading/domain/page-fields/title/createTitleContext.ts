@@ -1,15 +1,15 @@
 import { hasWebAddress } from './classifyLine';
 import { hasIntroduction } from './cleanTitle';
-import { findStrayLines } from './findStrayLines';
+import { findOutlierLines } from './findOutlierLines';
 import { isPlausibleName, type TitleLine } from './parseTitleLine';
 import { findDates } from '../date/findDates';
 
 export interface TitleContext {
   /** True for a letter or an invoice, and false for a till receipt. */
   isWidePage: boolean;
-  /** The lines of the letterhead that could be a name, without `strayLines`. */
+  /** The lines of the letterhead that could be a name, without `outlierLines`. */
   names: TitleLine[];
-  strayLines: TitleLine[];
+  outlierLines: TitleLine[];
   /** The `centerY` of the topmost of `names`. */
   firstNameY: number;
   /** The `centerY` of the first address, number or price below that line. */
@@ -52,8 +52,8 @@ export function createTitleContext(
   const letterheadNames = plausibleNames.filter(
     ({ cell }) => cell.centerY <= Math.max(topY, letterheadEndY),
   );
-  const strayLines = findStrayLines(letterheadNames, details);
-  const names = letterheadNames.filter((line) => !strayLines.includes(line));
+  const outlierLines = findOutlierLines(letterheadNames, details);
+  const names = letterheadNames.filter((line) => !outlierLines.includes(line));
 
   const pageWidth =
     Math.max(...cells.map((cell) => cell.right)) -
@@ -61,7 +61,7 @@ export function createTitleContext(
   return {
     isWidePage: pageWidth > MAX_RECEIPT_WIDTH * medianHeight,
     names,
-    strayLines,
+    outlierLines,
     firstNameY: findTopY(names),
     letterheadEndY,
     datelineY: findTopY(

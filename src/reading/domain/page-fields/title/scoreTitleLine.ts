@@ -18,7 +18,7 @@ const TITLE_SCORES = {
   isProminent: 2,
   matchesSignature: 2,
   isBelowLetterhead: -10,
-  isStray: -3,
+  isOutlier: -3,
   isRecipient: -8,
   isDocumentType: -4,
   isParenthetical: -3,
@@ -116,7 +116,7 @@ export function scoreTitleLine(
       cell.centerY > context.letterheadEndY &&
       !hasIntroduction(cell.text) &&
       !isSubject,
-    isStray: context.strayLines.includes(line),
+    isOutlier: context.outlierLines.includes(line),
     isRecipient,
     isDocumentType: line.kind === 'documentType',
     isParenthetical: /^\(.*\)$/.test(cell.text),

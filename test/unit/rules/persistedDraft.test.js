@@ -1,4 +1,4 @@
-import { restoreDraft } from '@/rule-editor/domain/rememberedDraft';
+import { restoreDraft } from '@/rule-editor/domain/persistedDraft';
 import { createDraft } from '@/rule-editor/domain/ruleDraft';
 
 import {
@@ -8,11 +8,11 @@ import {
 } from '../../support/nameSources';
 
 test('a remembered rule adopts new defaults only where the user had kept the old ones', () => {
-  const rememberedDraft = {
+  const persistedDraft = {
     ...createDraft('Trip', { ...DEFAULTS, padWidth: 2 }),
     defaults: DEFAULTS,
   };
-  const { simpleBlocks } = restoreDraft(rememberedDraft, {
+  const { simpleBlocks } = restoreDraft(persistedDraft, {
     separator: '-',
     padWidth: 5,
   });

@@ -28,7 +28,7 @@ function isNoteAbove(
 }
 
 /** Returns the logo fragments, notes and stamps among a letterhead's `names`. */
-export function findStrayLines(
+export function findOutlierLines(
   names: TitleLine[],
   details: TitleLine[],
 ): TitleLine[] {

@@ -1,11 +1,11 @@
-// Each tour uses one tool from Home to its result, and calls `inspectScreen`
+// Each scenario uses one tool from Home to its result, and calls `inspectScreen`
 // with a name at every distinct screen and sheet on the way.
 import { expect } from '@playwright/test';
 
 import { createFile, readSample, SAMPLE_PHOTOS } from './inputFiles';
 
 const LONG_NAME = 'A_very_long_name_without_any_spaces_'.repeat(5);
-const TOUR_PHOTOS = [
+const SCENARIO_PHOTOS = [
   ...SAMPLE_PHOTOS,
   createFile(`${LONG_NAME}.jpg`, readSample('IMG_4816.jpg').buffer),
   createFile('animation.gif', 'GIF89a'),
@@ -18,10 +18,10 @@ async function visitSheet(app, inspectScreen, buttonName, screenName) {
   await app.tapButtons('Close');
 }
 
-async function tourRename(app, inspectScreen) {
+async function visitRenameScreens(app, inspectScreen) {
   await app.tapButtons('Batch Rename');
   await inspectScreen('select-empty');
-  await app.pickFiles(TOUR_PHOTOS);
+  await app.pickFiles(SCENARIO_PHOTOS);
   await expect(app.getButton('Next')).toBeEnabled();
   await inspectScreen('select');
   await app.tapButtons('Next');
@@ -40,7 +40,7 @@ async function tourRename(app, inspectScreen) {
   await inspectScreen('home');
 }
 
-async function tourBlockEditors(app, inspectScreen) {
+async function visitBlockEditors(app, inspectScreen) {
   await app.openRuleBuilder(SAMPLE_PHOTOS);
   await visitSheet(app, inspectScreen, 'Save as preset', 'save-preset');
   await visitSheet(app, inspectScreen, 'Load preset', 'load-preset');
@@ -53,7 +53,7 @@ async function tourBlockEditors(app, inspectScreen) {
   await inspectScreen('rule-advanced');
 }
 
-async function tourScanner(app, inspectScreen) {
+async function visitScannerScreens(app, inspectScreen) {
   await app.tapButtons('Scanner');
   await expect(app.getButton('Capture')).toBeEnabled();
   await inspectScreen('camera');
@@ -71,7 +71,7 @@ async function tourScanner(app, inspectScreen) {
   await app.tapButtons('Save to folder', 'Done');
 }
 
-async function tourOcr(app, inspectScreen) {
+async function visitOcrScreens(app, inspectScreen) {
   await app.tapButtons('OCR');
   await inspectScreen('ocr-empty');
   await app.pickFiles([createFile('broken.jpg', 'not an image')]);
@@ -83,8 +83,8 @@ async function tourOcr(app, inspectScreen) {
   await app.tapButtons('Save as .txt', 'Share', 'Done');
 }
 
-async function tourImageToPdf(app, inspectScreen) {
-  await app.openTool('Image to PDF', TOUR_PHOTOS);
+async function visitImageToPdfScreens(app, inspectScreen) {
+  await app.openTool('Image to PDF', SCENARIO_PHOTOS);
   await app.tapButtons('Rotate IMG_4819.png');
   await inspectScreen('image-to-pdf');
   await visitSheet(app, inspectScreen, /^IMG_4819/, 'page-sheet');
@@ -94,7 +94,7 @@ async function tourImageToPdf(app, inspectScreen) {
   await app.tapButtons('Create', 'Save to folder', 'Done');
 }
 
-async function tourPdfToImage(app, inspectScreen) {
+async function visitPdfToImageScreens(app, inspectScreen) {
   await app.tapButtons('PDF to Image');
   await inspectScreen('pdf-to-image-empty');
   await app.pickFiles([readSample('Trail notes.pdf')]);
@@ -103,7 +103,7 @@ async function tourPdfToImage(app, inspectScreen) {
   await app.tapButtons('Convert', 'Done');
 }
 
-async function tourOrganizePdf(app, inspectScreen) {
+async function visitOrganizePdfScreens(app, inspectScreen) {
   await app.tapButtons('Organize PDF');
   await inspectScreen('organize-empty');
   await app.pickFiles([readSample('Trail notes.pdf')]);
@@ -113,7 +113,7 @@ async function tourOrganizePdf(app, inspectScreen) {
   await app.tapButtons('Create', 'Save to folder', 'Done');
 }
 
-async function tourUtilities(app, inspectScreen) {
+async function visitUtilitiesScreens(app, inspectScreen) {
   await app.tapButtons('Utilities');
   await inspectScreen('utilities');
   for (const name of ['Word', 'Case', 'URL', 'Base64']) {
@@ -129,13 +129,13 @@ async function tourUtilities(app, inspectScreen) {
   await app.tapButtons('Back');
 }
 
-export const SCREEN_TOURS = {
-  'Batch Rename': tourRename,
-  'block editors': tourBlockEditors,
-  Scanner: tourScanner,
-  OCR: tourOcr,
-  'Image to PDF': tourImageToPdf,
-  'PDF to Image': tourPdfToImage,
-  'Organize PDF': tourOrganizePdf,
-  'Utilities and Settings': tourUtilities,
+export const SCREEN_SCENARIOS = {
+  'Batch Rename': visitRenameScreens,
+  'block editors': visitBlockEditors,
+  Scanner: visitScannerScreens,
+  OCR: visitOcrScreens,
+  'Image to PDF': visitImageToPdfScreens,
+  'PDF to Image': visitPdfToImageScreens,
+  'Organize PDF': visitOrganizePdfScreens,
+  'Utilities and Settings': visitUtilitiesScreens,
 };

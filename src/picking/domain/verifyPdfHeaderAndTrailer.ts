@@ -6,7 +6,7 @@ const HEAD_LENGTH = 1024;
 const TAIL_LENGTH = 32 * 1024;
 
 /** Rejects a file that is empty, is not a PDF, or has lost its end. */
-export async function verifyPdfEnvelope(
+export async function verifyPdfHeaderAndTrailer(
   sourceReader: SourceReader,
   uri: string,
   sizeBytes: number,

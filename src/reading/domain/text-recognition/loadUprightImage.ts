@@ -4,6 +4,7 @@ import { readImageStructure } from '@/imaging/domain/image-structure/readImageSt
 import { getLongerSide, scaleSizeToArea } from '@/imaging/domain/sizes';
 import { decodeImageFile } from '@/imaging/domain/skia/skiaImages';
 import type { ImageServices } from '@/imaging/types';
+import { releaseTemporaryFile } from '@/lib/temporaryFiles';
 
 // A limit on the area, not on a side, keeps a long receipt wide enough to read.
 const MAX_PIXEL_COUNT = 4_500_000;
@@ -22,6 +23,6 @@ export async function loadUprightImage(
   try {
     return await decodeImageFile(services, uprightFile.uri);
   } finally {
-    await services.appFiles.deleteTemporaryFile(uprightFile.uri);
+    await releaseTemporaryFile(services.appFiles, uprightFile.uri);
   }
 }

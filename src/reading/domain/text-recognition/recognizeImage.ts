@@ -1,4 +1,5 @@
 import type { ImageServices } from '@/imaging/types';
+import { releaseTemporaryFile } from '@/lib/temporaryFiles';
 import type { Services } from '@/services/types';
 
 import { orderLines } from './orderLines';
@@ -28,6 +29,6 @@ export async function recognizeImage(
       })),
     };
   } finally {
-    await services.appFiles.deleteTemporaryFile(preparedUri);
+    await releaseTemporaryFile(services.appFiles, preparedUri);
   }
 }

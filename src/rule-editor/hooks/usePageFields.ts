@@ -16,7 +16,7 @@ import {
   applyCorrections,
   type FieldCorrections,
 } from '../domain/fieldCorrections';
-import type { PageReader, PreviewSource } from '../types';
+import type { FieldRecognizer, PreviewSource } from '../types';
 
 /** Changes when a page is cropped again, so that it is also read again. */
 function getImageKey(source: PreviewSource): string {
@@ -24,11 +24,11 @@ function getImageKey(source: PreviewSource): string {
 }
 
 /** Reads each source once, and only when `blocks` need a field of its page. */
-export function usePageReader<Source extends PreviewSource>(
+export function usePageFields<Source extends PreviewSource>(
   baseSources: Source[],
   blocks: RenameBlock[],
   recognizeSource: (source: Source) => Promise<RecognizedPage>,
-): PageReader<Source> {
+): FieldRecognizer<Source> {
   const runTask = useTaskRunner();
   const showToast = useToast();
   const dateOrder = useDateOrder();
@@ -51,13 +51,13 @@ export function usePageReader<Source extends PreviewSource>(
       }),
     [baseSources, fieldsByImage, correctionsById],
   );
-  const unreadSources =
+  const unrecognizedSources =
     getRequiredPageFields(blocks).length > 0
       ? sources.filter((source) => !source.pageFields)
       : [];
 
   /** An unreadable page gets empty fields, which the user can then type. */
-  async function readFields(source: Source): Promise<PageFields> {
+  async function recognizeFields(source: Source): Promise<PageFields> {
     try {
       return extractPageFields(
         (await recognizeSource(source)).blocks,
@@ -71,16 +71,19 @@ export function usePageReader<Source extends PreviewSource>(
     }
   }
 
-  async function readUnreadSources({
+  async function recognizeRemainingSources({
     signal,
     reportProgress,
   }: TaskContext): Promise<boolean> {
-    for (const [index, source] of unreadSources.entries()) {
+    for (const [index, source] of unrecognizedSources.entries()) {
       reportProgress(
-        index / unreadSources.length,
-        `Page ${index + 1} of ${unreadSources.length}`,
+        index / unrecognizedSources.length,
+        `Page ${index + 1} of ${unrecognizedSources.length}`,
       );
-      const fields = await raceWithCancellation(readFields(source), signal);
+      const fields = await raceWithCancellation(
+        recognizeFields(source),
+        signal,
+      );
       setFieldsByImage((current) => ({
         ...current,
         [getImageKey(source)]: fields,
@@ -89,10 +92,10 @@ export function usePageReader<Source extends PreviewSource>(
     return true;
   }
 
-  async function readPages(): Promise<boolean> {
+  async function recognizePages(): Promise<boolean> {
     return (
-      unreadSources.length === 0 ||
-      ((await runTask('Reading pages', readUnreadSources)) ?? false)
+      unrecognizedSources.length === 0 ||
+      ((await runTask('Reading pages', recognizeRemainingSources)) ?? false)
     );
   }
 
@@ -109,8 +112,8 @@ export function usePageReader<Source extends PreviewSource>(
 
   return {
     sources,
-    unreadCount: unreadSources.length,
-    readPages,
+    unrecognizedCount: unrecognizedSources.length,
+    recognizePages,
     correctField,
   };
 }

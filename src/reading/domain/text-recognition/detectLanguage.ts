@@ -13,7 +13,7 @@ const IGNORED_CODES = ['zlm'];
  * franc's scores converge as a text grows, so the lead over the runner-up is
  * measured against the lead over the median language.
  */
-function hasClearLead(scores: number[]): boolean {
+function hasSufficientMargin(scores: number[]): boolean {
   if (scores.length === 1) return true;
   const [bestScore, runnerUpScore] = scores;
   const medianScore = scores[Math.floor(scores.length / 2)];
@@ -31,7 +31,7 @@ export function detectLanguage(text: string): string | null {
   if (letterCount < MIN_LETTER_FRACTION * characterCount) return null;
 
   const ranking = francAll(words.join(' '), { ignore: IGNORED_CODES });
-  if (!hasClearLead(ranking.map(([, score]) => score))) return null;
+  if (!hasSufficientMargin(ranking.map(([, score]) => score))) return null;
   const [[bestCode]] = ranking;
   return LANGUAGE_NAMES[bestCode] ?? null;
 }

@@ -117,7 +117,7 @@ export function prepareImage(
   uri: string,
 ): Promise<PreparedImage> {
   return runInSkiaScope(services.skia, async (scope) => {
-    const input = scope.track(await loadUprightImage(services, uri));
+    const input = scope.trackResource(await loadUprightImage(services, uri));
     const { image, transform } = await renderPreparedImage(scope, input);
     const file = await writeTemporaryImage(services, image, {
       format: 'jpeg',

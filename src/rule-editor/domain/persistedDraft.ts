@@ -1,17 +1,17 @@
 import * as v from 'valibot';
 
-import { rewindBlocks } from '@/naming/domain/rules';
+import { resetBlockOffsets } from '@/naming/domain/rules';
 import { blocksSchema, hasSimpleShape } from '@/naming/domain/ruleSchema';
 import type { NamingDefaults, Setting } from '@/preferences/types';
 
 import type { RuleDraft } from '../types';
 
-export interface RememberedDraft extends RuleDraft {
+export interface PersistedDraft extends RuleDraft {
   /** The defaults that applied when the draft was stored. */
   defaults: NamingDefaults;
 }
 
-const rememberedDraftSchema = v.object({
+const persistedDraftSchema = v.object({
   mode: v.picklist(['simple', 'advanced']),
   simpleBlocks: v.pipe(blocksSchema, v.check(hasSimpleShape)),
   advancedBlocks: v.nullable(blocksSchema),
@@ -20,25 +20,25 @@ const rememberedDraftSchema = v.object({
 
 export function createDraftSetting(
   key: string,
-): Setting<RememberedDraft | null> {
-  return { key, schema: rememberedDraftSchema, defaultValue: null };
+): Setting<PersistedDraft | null> {
+  return { key, schema: persistedDraftSchema, defaultValue: null };
 }
 
-export function createRememberedDraft(
+export function createPersistedDraft(
   { mode, simpleBlocks, advancedBlocks }: RuleDraft,
   defaults: NamingDefaults,
-): RememberedDraft {
+): PersistedDraft {
   return {
     mode,
-    simpleBlocks: rewindBlocks(simpleBlocks),
-    advancedBlocks: advancedBlocks && rewindBlocks(advancedBlocks),
+    simpleBlocks: resetBlockOffsets(simpleBlocks),
+    advancedBlocks: advancedBlocks && resetBlockOffsets(advancedBlocks),
     defaults,
   };
 }
 
 /** Simple fields that were left at their defaults follow the current defaults. */
 export function restoreDraft(
-  { defaults: previous, ...draft }: RememberedDraft,
+  { defaults: previous, ...draft }: PersistedDraft,
   current: NamingDefaults,
 ): RuleDraft {
   const simpleBlocks = draft.simpleBlocks.map((block) => {
