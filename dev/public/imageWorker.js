@@ -13,7 +13,13 @@ const ORIENTATION_MATRICES = {
   8: [0, -1, 1, 0, 0, 1],
 };
 
-async function transcodeImage({ source, maxSide, orientation, encoding }) {
+async function transcodeImage({
+  source,
+  maxSide,
+  orientation,
+  blurSigma,
+  encoding,
+}) {
   const bitmap = await createImageBitmap(source);
   const scale = Math.min(1, maxSide / Math.max(bitmap.width, bitmap.height));
   const sides = [bitmap.width, bitmap.height].map((side) =>
@@ -26,6 +32,11 @@ async function transcodeImage({ source, maxSide, orientation, encoding }) {
   context.scale(width, height);
   context.transform(...ORIENTATION_MATRICES[orientation]);
   context.drawImage(bitmap, 0, 0, 1, 1);
+  if (blurSigma > 0) {
+    // The blur fades out at the border, where the sharp copy shows through.
+    context.filter = `blur(${blurSigma}px)`;
+    context.drawImage(bitmap, 0, 0, 1, 1);
+  }
   const blob = await canvas.convertToBlob({
     type: `image/${encoding.format}`,
     quality: encoding.quality / 100,

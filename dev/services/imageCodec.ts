@@ -8,7 +8,7 @@ const imageWorker = new Worker('/imageWorker.js');
 export function transcodeInWorker(
   source: Blob | ImageData,
   encoding: ImageEncoding,
-  { maxSide = Infinity, orientation = 1 } = {},
+  { maxSide = Infinity, orientation = 1, blurSigma = 0 } = {},
 ): Promise<ImageFile> {
   return new Promise((resolve, reject) => {
     const { port1: replyPort, port2: workerPort } = new MessageChannel();
@@ -17,9 +17,12 @@ export function transcodeInWorker(
       if (blob) resolve({ uri: createBlobUri(blob), width, height });
       else reject(new Error(errorMessage));
     };
-    imageWorker.postMessage({ source, maxSide, orientation, encoding }, [
-      workerPort,
-    ]);
+    const pixelBuffers =
+      source instanceof ImageData ? [source.data.buffer] : [];
+    imageWorker.postMessage(
+      { source, maxSide, orientation, blurSigma, encoding },
+      [workerPort, ...pixelBuffers],
+    );
   });
 }
 

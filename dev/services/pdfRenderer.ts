@@ -10,7 +10,11 @@ export const browserPdfRenderer = createPdfiumRenderer({
   },
   encodeBitmap: ({ data, width, height }, encoding) =>
     transcodeInWorker(
-      new ImageData(new Uint8ClampedArray(data), width, height),
+      new ImageData(
+        new Uint8ClampedArray(data.buffer as ArrayBuffer),
+        width,
+        height,
+      ),
       encoding,
     ),
 });

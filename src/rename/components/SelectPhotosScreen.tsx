@@ -53,7 +53,7 @@ export function SelectPhotosScreen({ onBack, onNext }: Props) {
               <SelectedImageRow
                 key={image.id}
                 image={image}
-                onRemove={() => removeImage(image.id)}
+                onRemove={removeImage}
               />
             ))}
           </RowGroup>

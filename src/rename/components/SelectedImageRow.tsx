@@ -11,7 +11,7 @@ const LOCATION_SUFFIXES = {
 
 interface Props {
   image: SelectedImage;
-  onRemove(): void;
+  onRemove(imageId: string): void;
 }
 
 export function SelectedImageRow({ image, onRemove }: Props) {
@@ -27,7 +27,7 @@ export function SelectedImageRow({ image, onRemove }: Props) {
         <IconButton
           icon="close"
           label={`Remove ${image.originalName}`}
-          onPress={onRemove}
+          onPress={() => onRemove(image.id)}
         />
       }
     />

@@ -41,9 +41,11 @@ half4 main(float2 position) {
 }`;
 
 /** A morphological closing, which does not move the edges of shadows. */
-function removeText(scope: SkiaScope, sample: SkImage): SkImage {
+async function removeText(scope: SkiaScope, sample: SkImage): Promise<SkImage> {
   const pooled = dilateImage(scope, sample, { side: 2, stride: 2 });
+  await yieldAndCheckCancellation();
   const dilated = dilateImage(scope, pooled, { side: 3 });
+  await yieldAndCheckCancellation();
   return erodeImage(scope, dilated, { side: 3 });
 }
 
@@ -58,11 +60,12 @@ export async function estimatePaper(
   sample: SkImage,
   polarityMap: SkImage,
 ): Promise<SkImage> {
-  const background = removeText(scope, sample);
+  const background = await removeText(scope, sample);
   await yieldAndCheckCancellation();
 
   const regions = erodeImage(scope, background, { side: 3, stride: 3 });
   const surroundings = await fillEnclosedRegions(scope, regions);
+  await yieldAndCheckCancellation();
   const lightText = findLightText(scope, background, polarityMap);
   await yieldAndCheckCancellation();
 
@@ -71,6 +74,7 @@ export async function estimatePaper(
     applySksl(scope, RATIO_SKSL, [regions, surroundings]),
     { side: 7 },
   );
+  await yieldAndCheckCancellation();
   return applySksl(scope, PAPER_SKSL, [
     background,
     erodeImage(scope, background, { side: 3 }),

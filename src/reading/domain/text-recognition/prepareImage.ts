@@ -31,6 +31,7 @@ import {
   type SkiaScope,
 } from '@/imaging/domain/skia/skiaScope';
 import type { ImageServices, Size } from '@/imaging/types';
+import { yieldAndCheckCancellation } from '@/tasks/domain/checkpoint';
 
 import { estimateSkew } from './estimateSkew';
 import { hasLightText } from './hasLightText';
@@ -118,6 +119,7 @@ export function prepareImage(
 ): Promise<PreparedImage> {
   return runInSkiaScope(services.skia, async (scope) => {
     const input = scope.trackResource(await loadUprightImage(services, uri));
+    await yieldAndCheckCancellation();
     const { image, transform } = await renderPreparedImage(scope, input);
     const file = await writeTemporaryImage(services, image, {
       format: 'jpeg',
