@@ -18,8 +18,8 @@ export interface RenameJob {
 }
 
 export interface RenameState extends ImageSelection {
-  /** Images that an earlier attempt saved. A retry leaves them out. */
-  savedIds: string[];
+  /** Images that a retry leaves out: saved earlier, or removed since. */
+  excludedIds: string[];
   job: RenameJob;
   result: JobResult | null;
 }

@@ -39,9 +39,9 @@ export function RenameProvider({ historyId, children }: Props) {
         ...image,
         image: createPhotoRequest(image.uri, image.metadata.format),
         hasLocation: image.metadata.location === 'present',
-        isSaved: state.savedIds.includes(image.id),
+        isSaved: state.excludedIds.includes(image.id),
       })),
-    [state.images, state.savedIds],
+    [state.images, state.excludedIds],
   );
   const { recognizePhoto } = useRecognizer();
   const fieldRecognizer = usePageFields(sources, editor.rule.blocks, (source) =>

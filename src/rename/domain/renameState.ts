@@ -20,7 +20,7 @@ export type RenameAction =
 export const INITIAL_RENAME_STATE: RenameState = {
   images: [],
   rejections: [],
-  savedIds: [],
+  excludedIds: [],
   job: {
     id: '',
     items: [],
@@ -34,19 +34,19 @@ export const INITIAL_RENAME_STATE: RenameState = {
 
 export function getUnsavedImages({
   images,
-  savedIds,
+  excludedIds,
 }: RenameState): SelectedImage[] {
-  return images.filter((image) => !savedIds.includes(image.id));
+  return images.filter((image) => !excludedIds.includes(image.id));
 }
 
-/** Saved images keep their positions, so no other image takes their numbers. */
+/** Excluded images keep their positions, so no other takes their numbers. */
 function reorderUnsavedImages(
   state: RenameState,
   reordered: SelectedImage[],
 ): RenameState {
   let nextIndex = 0;
   const images = state.images.map((image) =>
-    state.savedIds.includes(image.id) ? image : reordered[nextIndex++],
+    state.excludedIds.includes(image.id) ? image : reordered[nextIndex++],
   );
   return { ...state, images };
 }
@@ -64,8 +64,11 @@ export function reduceRenameState(
       };
     case 'removed':
       // During a retry, the image keeps its position so that no number shifts.
-      if (state.savedIds.length > 0)
-        return { ...state, savedIds: [...state.savedIds, action.imageId] };
+      if (state.excludedIds.length > 0)
+        return {
+          ...state,
+          excludedIds: [...state.excludedIds, action.imageId],
+        };
       return {
         ...state,
         images: state.images.filter((image) => image.id !== action.imageId),
@@ -97,12 +100,15 @@ export function reduceRenameState(
       );
       return {
         ...state,
-        savedIds: [...state.savedIds, ...savedItems.map((item) => item.id)],
+        excludedIds: [
+          ...state.excludedIds,
+          ...savedItems.map((item) => item.id),
+        ],
         job: { ...state.job, state: 'previewed' },
       };
     }
     case 'cleared':
       // The result stays, because its screen is visible during the transition.
-      return { ...state, images: [], rejections: [], savedIds: [] };
+      return { ...state, images: [], rejections: [], excludedIds: [] };
   }
 }

@@ -33,7 +33,11 @@ export function createExportOptions(now: Date): ExportOptions {
 
 export function listScanDocuments(
   pages: DraftPage[],
-  { format, isSplit, savedPageIds }: ExportOptions,
+  {
+    format,
+    isSplit,
+    savedPageIds,
+  }: Pick<ExportOptions, 'format' | 'isSplit' | 'savedPageIds'>,
 ): ScanDocument[] {
   const documents = pages.map((page, index): ScanDocument => {
     const { corners, rotation, dateTaken, cameraModel } = page;

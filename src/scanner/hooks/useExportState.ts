@@ -30,10 +30,10 @@ export function useExportState(pages: DraftPage[]) {
     defaultPrefix: 'Scan',
   });
 
-  const { naming } = options;
+  const { format, isSplit, savedPageIds, naming } = options;
   const documents = useMemo(
-    () => listScanDocuments(pages, options),
-    [pages, options],
+    () => listScanDocuments(pages, { format, isSplit, savedPageIds }),
+    [pages, format, isSplit, savedPageIds],
   );
   const typedBlocks = useMemo(
     () => createTypedBlocks(options, documents.length, defaults),

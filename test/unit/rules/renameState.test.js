@@ -49,7 +49,7 @@ test('reordering during a retry leaves saved images at their positions', () => {
   const state = {
     ...INITIAL_RENAME_STATE,
     images: [{ id: 'a' }, { id: 'saved' }, { id: 'c' }],
-    savedIds: ['saved'],
+    excludedIds: ['saved'],
   };
   const { images } = reduceRenameState(state, {
     type: 'moved',
